@@ -1,0 +1,3 @@
+const createBoardControls = () => ({});
+
+module.exports = {createBoardControls};

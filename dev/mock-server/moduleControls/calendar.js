@@ -1,0 +1,3 @@
+const createCalendarControls = () => ({});
+
+module.exports = {createCalendarControls};

@@ -1,0 +1,3 @@
+const createDirectoryControls = () => ({});
+
+module.exports = {createDirectoryControls};

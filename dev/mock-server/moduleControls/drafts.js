@@ -1,0 +1,3 @@
+const createDraftControls = () => ({});
+
+module.exports = {createDraftControls};

@@ -1,0 +1,3 @@
+const createMailControls = () => ({});
+
+module.exports = {createMailControls};
