@@ -1,0 +1,3 @@
+import {baseApi} from './baseApi';
+
+export const invalidateBoards = () => baseApi.util.invalidateTags([]);

@@ -1,0 +1,27 @@
+import {StyleSheet, Text} from 'react-native';
+import {TEXT_VARIANTS} from '../theme/tokens';
+import {useColors} from '../theme/useTheme';
+
+/** `variant` names a text style and `color` a theme color. */
+const Typography = ({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...textProps
+}) => (
+  <Text
+    lineBreakStrategyIOS="hangul-word"
+    style={[
+      TEXT_VARIANTS[variant],
+      {color: useColors()[color]},
+      isCentered && styles.centered,
+      style,
+    ]}
+    {...textProps}
+  />
+);
+
+export default Typography;
+
+const styles = StyleSheet.create({centered: {textAlign: 'center'}});

@@ -1,0 +1,20 @@
+import {useEffect, useEffectEvent} from 'react';
+import {BackHandler} from 'react-native';
+
+/** While `isEnabled`, Android's Back calls `onBack` instead of navigating. */
+export const useBackButton = (isEnabled, onBack) => {
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isEnabled]);
+};

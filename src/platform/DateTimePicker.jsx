@@ -1,0 +1,23 @@
+import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import {Platform} from 'react-native';
+
+const IOS_DISPLAYS = {date: 'inline', time: 'spinner'};
+
+/**
+ * Picks a `mode` (date or time) of the Date `value` in `timeZone`. iOS draws it
+ * inline. Android shows a dialog while it is mounted: see `isDialog`.
+ */
+const DateTimePicker = ({mode, value, timeZone, onChange, onDismiss}) => (
+  <NativeDateTimePicker
+    mode={mode}
+    value={value}
+    timeZoneName={timeZone}
+    display={Platform.OS === 'ios' ? IOS_DISPLAYS[mode] : 'default'}
+    onValueChange={(event, date) => onChange(date)}
+    onDismiss={onDismiss}
+  />
+);
+
+DateTimePicker.isDialog = Platform.OS === 'android';
+
+export default DateTimePicker;

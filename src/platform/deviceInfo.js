@@ -1,0 +1,6 @@
+import DeviceInfo from 'react-native-device-info';
+
+export const getDeviceInfo = () => ({
+  version: DeviceInfo.getVersion(),
+  buildNumber: DeviceInfo.getBuildNumber(),
+});

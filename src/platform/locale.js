@@ -1,0 +1,6 @@
+import {getLocales, getTimeZone} from 'react-native-localize';
+
+export const locale = {
+  getLanguageTag: () => getLocales()[0].languageTag,
+  getTimeZone,
+};

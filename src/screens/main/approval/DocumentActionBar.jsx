@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import BottomBar from '../../../components/BottomBar';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import {selectIsOnline} from '../../../redux/connectionSlice';
+import {canActOn, canWithdraw} from '../../../utils/approvalRules';
+import NextDocumentBar from './NextDocumentBar';
+
+/** The bottom bar that fits the document's state and the member's part in it, if any. */
+const DocumentActionBar = ({
+  document,
+  memberId,
+  queue,
+  completedAction,
+  onSelectAction,
+  onOpenNext,
+}) => {
+  const {t} = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  const hint = !isOnline && t('common.offline.actionsDisabled');
+
+  if (canActOn(document, memberId)) {
+    return (
+      <BottomBar hint={hint}>
+        <ButtonRow>
+          <Button
+            variant="dangerOutline"
+            label={t('approval.reject.action')}
+            isDisabled={!isOnline}
+            onPress={() => onSelectAction('reject')}
+          />
+          <Button
+            icon="checkmark"
+            label={t('approval.approve.action')}
+            isDisabled={!isOnline}
+            onPress={() => onSelectAction('approve')}
+          />
+        </ButtonRow>
+      </BottomBar>
+    );
+  }
+  if (queue.isInQueue || ['approve', 'reject'].includes(completedAction)) {
+    return (
+      <NextDocumentBar
+        completedAction={completedAction}
+        remainingCount={queue.remainingCount}
+        onOpenNext={onOpenNext}
+      />
+    );
+  }
+  if (canWithdraw(document, memberId)) {
+    return (
+      <BottomBar hint={hint}>
+        <Button
+          variant="secondary"
+          icon="arrow-undo-outline"
+          label={t('approval.withdraw.action')}
+          isDisabled={!isOnline}
+          onPress={() => onSelectAction('withdraw')}
+        />
+      </BottomBar>
+    );
+  }
+  return null;
+};
+
+export default DocumentActionBar;

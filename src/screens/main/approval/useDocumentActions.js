@@ -1,0 +1,80 @@
+import {useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {isAccessRefused} from '../../../api/ApiError';
+import {boxList, sendAction} from '../../../api/approvalsApi';
+import {canActOn, canWithdraw} from '../../../utils/approvalRules';
+
+/**
+ * The confirmation that is open (`openAction`), the action that this device
+ * completed, and the `conflict` to tell the user about. The user approves what
+ * they read, so new content closes the confirmation.
+ */
+export const useDocumentActions = (document, memberId) => {
+  const dispatch = useDispatch();
+  const [openAction, setOpenAction] = useState(null);
+  const [isSending, setIsSending] = useState(false);
+  const [completedAction, setCompletedAction] = useState(null);
+  const [conflict, setConflict] = useState(null);
+  const [{contentVersion, status}, setLastRead] = useState(document);
+
+  const reportConflict = code => {
+    setOpenAction(null);
+    setConflict({code});
+  };
+
+  const isOpenActionAllowed =
+    openAction === 'withdraw'
+      ? canWithdraw(document, memberId)
+      : canActOn(document, memberId);
+  if (document.contentVersion !== contentVersion) {
+    setLastRead(document);
+    // Drafters change a saved draft themselves.
+    if (status !== 'draft') {
+      reportConflict('document_changed');
+    }
+  } else if (openAction && !isSending && !isOpenActionAllowed) {
+    reportConflict('already_processed');
+  }
+
+  /** Resolves to whether the server recorded the action, and rejects when it can be retried. */
+  const confirmAction = async comment => {
+    setIsSending(true);
+    try {
+      await dispatch(
+        sendAction({
+          documentId: document.id,
+          action: openAction,
+          contentVersion,
+          comment,
+        }),
+      );
+      setCompletedAction(openAction);
+      setOpenAction(null);
+      dispatch(boxList.refreshAll());
+      return true;
+    } catch (error) {
+      if (error.status !== 409 && !isAccessRefused(error)) {
+        throw error;
+      }
+      const conflictCode =
+        error.code === 'document_changed' ? error.code : 'already_processed';
+      reportConflict(error.status === 409 ? conflictCode : error.code);
+      dispatch(boxList.refreshAll());
+      return false;
+    } finally {
+      setIsSending(false);
+    }
+  };
+
+  return {
+    openAction,
+    completedAction,
+    conflict,
+    confirmAction,
+    closeConfirmation: () => setOpenAction(null),
+    openConfirmation: action => {
+      setConflict(null);
+      setOpenAction(action);
+    },
+  };
+};

@@ -1,0 +1,8 @@
+/** Parses `text`, or returns null when it is missing or damaged. */
+export const parseJson = text => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+};
