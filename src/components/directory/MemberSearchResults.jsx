@@ -1,0 +1,37 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {memberSearchList} from '../../api/directoryApi';
+import {usePagedList} from '../../hooks/usePagedList';
+import PagedList from '../PagedList';
+import StatePanel from '../StatePanel';
+import DirectoryCell from './DirectoryCell';
+
+const MemberSearchResults = ({query, renderMember}) => {
+  const {t} = useTranslation();
+  const pagedList = usePagedList(memberSearchList, query);
+
+  const renderRow = ({item: member, index}) => (
+    <DirectoryCell
+      hasDivider
+      isFirst={index === 0}
+      isLast={index === pagedList.items.length - 1}>
+      {renderMember(member, {hasDepartmentName: true})}
+    </DirectoryCell>
+  );
+
+  return (
+    <PagedList
+      pagedList={pagedList}
+      renderItem={renderRow}
+      emptyState={
+        <StatePanel
+          icon="search-outline"
+          title={t('directory.noMatches.title')}
+          message={t('directory.noMatches.message')}
+        />
+      }
+    />
+  );
+};
+
+export default memo(MemberSearchResults);

@@ -1,0 +1,111 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {memo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {
+  departmentMemberList,
+  useListDepartmentsQuery,
+} from '../../api/directoryApi';
+import {SPACING} from '../../theme/tokens';
+import ErrorState from '../ErrorState';
+import PullToRefresh from '../PullToRefresh';
+import Skeleton from '../Skeleton';
+import StatePanel from '../StatePanel';
+import DepartmentRow from './DepartmentRow';
+import DepartmentStatusRow from './DepartmentStatusRow';
+import DirectoryCell from './DirectoryCell';
+import MemberListSubscription from './MemberListSubscription';
+import {useOrganizationRows} from './useOrganizationRows';
+
+// Fills the tallest phone with department rows.
+const INITIAL_ROW_COUNT = 18;
+
+/** The organization chart as one virtualized list. `header` scrolls with it, and shows in every state. */
+const OrganizationTree = ({header, renderMember}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {data, error, isFetching, refetch} = useListDepartmentsQuery();
+  const {rows, expandedIds, setExpanded} = useOrganizationRows(data);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const refreshTree = () => {
+    dispatch(departmentMemberList.refreshAll());
+    return refetch();
+  };
+
+  const renderContent = row => {
+    if (row.type === 'member') {
+      return renderMember(row.member, {hasDepartmentName: false});
+    }
+    if (row.type === 'status') {
+      return <DepartmentStatusRow department={row.department} />;
+    }
+    return (
+      <DepartmentRow
+        department={row.department}
+        isExpanded={row.isExpanded}
+        onSetExpanded={setExpanded}
+      />
+    );
+  };
+
+  const renderRow = ({item: row, index}) => (
+    <DirectoryCell
+      isFirst={index === 0}
+      isLast={index === rows.length - 1}
+      hasDivider={row.depth === 0}
+      depth={row.depth}>
+      {renderContent(row)}
+    </DirectoryCell>
+  );
+
+  const renderEmptyState = () => {
+    if (data) {
+      return (
+        <StatePanel
+          icon="people-outline"
+          title={t('directory.emptyChart.title')}
+          message={t('directory.emptyChart.message')}
+        />
+      );
+    }
+    return error && !isFetching ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : (
+      <Skeleton />
+    );
+  };
+
+  return (
+    <>
+      {expandedIds.map(id => (
+        <MemberListSubscription key={id} departmentId={id} />
+      ))}
+      <FlatList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        ListEmptyComponent={renderEmptyState()}
+        refreshControl={<PullToRefresh onRefresh={refreshTree} />}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+    </>
+  );
+};
+
+export default memo(OrganizationTree);
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+});
