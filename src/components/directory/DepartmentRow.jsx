@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useFormatters} from '../../hooks/useFormatters';
 import {SPACING, TOUCH_TARGET} from '../../theme/tokens';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
@@ -12,6 +13,7 @@ const DepartmentRow = ({
   onSetExpanded,
 }) => {
   const {t} = useTranslation();
+  const {formatNumber} = useFormatters();
   const hasCount = typeof memberCount === 'number';
   return (
     <Touchable
@@ -31,7 +33,7 @@ const DepartmentRow = ({
       </Typography>
       {hasCount && (
         <Typography variant="secondary" color="muted">
-          {t('directory.memberCount', {total: memberCount})}
+          {formatNumber(String(memberCount))}
         </Typography>
       )}
     </Touchable>

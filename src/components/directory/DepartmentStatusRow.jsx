@@ -4,6 +4,7 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import {departmentMemberList} from '../../api/directoryApi';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useErrorText} from '../../hooks/useErrorText';
+import {useFormatters} from '../../hooks/useFormatters';
 import {usePagedList} from '../../hooks/usePagedList';
 import {SPACING, TOUCH_TARGET} from '../../theme/tokens';
 import {useColors} from '../../theme/useTheme';
@@ -18,6 +19,7 @@ import Typography from '../Typography';
 const DepartmentStatusRow = ({department}) => {
   const {t} = useTranslation();
   const colors = useColors();
+  const {formatNumber} = useFormatters();
   const describeError = useErrorText();
   const {list, items, error, retry, hasNextPage, nextPageTask} = usePagedList(
     departmentMemberList,
@@ -38,7 +40,9 @@ const DepartmentStatusRow = ({department}) => {
           <Button
             variant="link"
             label={t('common.retry')}
-            accessibilityLabel={t('directory.retryMembers', {name: department.name})}
+            accessibilityLabel={t('directory.retryMembers', {
+              name: department.name,
+            })}
             onPress={list ? nextPageTask.run : retry}
           />
         </>
@@ -58,7 +62,7 @@ const DepartmentStatusRow = ({department}) => {
           variant="link"
           trailingIcon="chevron-down"
           label={t('directory.showMore', {
-            total: list.totalCount - items.length,
+            total: formatNumber(String(list.totalCount - items.length)),
           })}
           isLoading={nextPageTask.isRunning}
           onPress={nextPageTask.run}

@@ -38,7 +38,7 @@ const listCells = (t, {drafter, status, createdAt, line}, memberId) => [
 ];
 
 /** The approval line as the stamp table of the paper form. It keeps the current step in view. */
-const ApprovalLineTable = ({document, memberId}) => {
+const ApprovalLineTable = ({document, memberId, onOpenMember}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const scrollRef = useRef(null);
@@ -72,6 +72,7 @@ const ApprovalLineTable = ({document, memberId}) => {
             cell={cell}
             width={cellWidth}
             isFirst={index === 0}
+            onOpenMember={onOpenMember}
           />
         ))}
       </ScrollView>

@@ -1,12 +1,16 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
 import Chip from '../../../components/Chip';
+import MemberCard from '../../../components/directory/MemberCard';
 import ListRow from '../../../components/ListRow';
 import Row from '../../../components/Row';
 import Typography from '../../../components/Typography';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {selectIsModuleEnabled} from '../../../redux/serverProfileSlice';
 import {RADIUS, SPACING} from '../../../theme/tokens';
 import {createThemedStyles} from '../../../theme/useTheme';
 import {joinParts} from '../../../utils/text';
@@ -17,7 +21,15 @@ const DocumentHeaderCard = ({document, memberId}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatDateTime} = useFormatters();
+  const hasContacts = useSelector(state =>
+    selectIsModuleEnabled(state, 'contacts'),
+  );
+  const [cardMember, setCardMember] = useState(null);
   const {drafter} = document;
+
+  if (cardMember && !hasContacts) {
+    setCardMember(null);
+  }
 
   const renderComment = ({approver, state, comment}, index) => (
     <View
@@ -54,9 +66,17 @@ const DocumentHeaderCard = ({document, memberId}) => {
           drafter.deptName,
           formatDateTime(document.createdAt),
         )}
+        onPress={hasContacts ? () => setCardMember(drafter) : undefined}
       />
-      <ApprovalLineTable document={document} memberId={memberId} />
+      <ApprovalLineTable
+        document={document}
+        memberId={memberId}
+        onOpenMember={hasContacts ? setCardMember : undefined}
+      />
       {document.line.filter(step => step.comment).map(renderComment)}
+      {cardMember && (
+        <MemberCard member={cardMember} onClose={() => setCardMember(null)} />
+      )}
     </Card>
   );
 };

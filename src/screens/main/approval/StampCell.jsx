@@ -1,15 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import Touchable from '../../../components/Touchable';
 import Typography from '../../../components/Typography';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {COMPACT_FONT_SCALE, SPACING} from '../../../theme/tokens';
 import {createThemedStyles} from '../../../theme/useTheme';
 import Stamp from './Stamp';
 
+/** One cell of the stamp table. With `onOpenMember` it is a button. */
 const StampCell = ({
   cell: {member, roleLabel, kind, actedAt},
   width,
   isFirst,
+  onOpenMember,
 }) => {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -25,11 +28,10 @@ const StampCell = ({
     t(`approval.steps.${kind}`, {defaultValue: kind}),
     date,
   ];
-  return (
-    <View
-      accessible
-      aria-label={spokenParts.filter(Boolean).join(', ')}
-      style={[{width}, !isFirst && styles.separated]}>
+  const label = spokenParts.filter(Boolean).join(', ');
+  const style = [{width}, !isFirst && styles.separated];
+  const content = (
+    <>
       <View style={styles.heading}>
         <Typography
           variant="caption"
@@ -56,6 +58,15 @@ const StampCell = ({
           {date}
         </Typography>
       </View>
+    </>
+  );
+  return onOpenMember ? (
+    <Touchable label={label} onPress={() => onOpenMember(member)} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={label} style={style}>
+      {content}
     </View>
   );
 };

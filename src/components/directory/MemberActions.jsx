@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {useExternalLink} from '../../hooks/useExternalLink';
+import {useSheetDismiss} from '../../hooks/useSheetDismiss';
+import {buildMailtoUrl, buildTelUrl} from '../../utils/contactUrls';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+
+/** Mail and Call in a sheet, each only when the member has a usable value for it. */
+const MemberActions = ({member}) => {
+  const {t} = useTranslation();
+  const dismiss = useSheetDismiss();
+  const openUrl = useExternalLink();
+  const telUrl = buildTelUrl(member.phone);
+  const mailtoUrl = buildMailtoUrl(member.email);
+  // The sheet closes first, because it would cover the toast of a link that fails.
+  const openAfterClose = url => dismiss(() => openUrl(url));
+
+  if (!telUrl && !mailtoUrl) {
+    return null;
+  }
+  return (
+    <ButtonRow isEven>
+      {mailtoUrl && (
+        <Button
+          variant={telUrl ? 'secondary' : 'primary'}
+          icon="mail"
+          label={t('directory.card.mail')}
+          onPress={() => openAfterClose(mailtoUrl)}
+        />
+      )}
+      {telUrl && (
+        <Button
+          icon="call"
+          label={t('directory.card.call')}
+          onPress={() => openAfterClose(telUrl)}
+        />
+      )}
+    </ButtonRow>
+  );
+};
+
+export default MemberActions;
