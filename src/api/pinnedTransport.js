@@ -15,6 +15,8 @@ export const createPinnedTransport = ({platform, dispatch, getLanguage}) => {
     adapter: platform.httpAdapter,
     withCredentials: false,
     validateStatus: null,
+    // The default leaves reserved characters such as ":" unencoded, and writes a space as "+".
+    paramsSerializer: {encode: value => encodeURIComponent(value)},
     headers: {'Cache-Control': 'no-store'},
   });
   const activeControllers = new Set();

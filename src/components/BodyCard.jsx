@@ -25,7 +25,7 @@ const REPORT_HEIGHT_SCRIPT = `
   true;`;
 
 /** A body from the server, sized to its content. `title` heads its full-screen view. */
-const BodyCard = ({html, title}) => {
+const BodyCard = ({html, title, moduleKey}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const needsPageMargin = useColors().surface !== PAGE_COLORS.background;
@@ -43,7 +43,7 @@ const BodyCard = ({html, title}) => {
   }
 
   const openFullScreen = () =>
-    navigation.navigate(ROUTES.fullScreenBody, {html, title});
+    navigation.navigate(ROUTES.fullScreenBody, {html, title, moduleKey});
   const updateHeight = ({nativeEvent}) => {
     const height = Number(nativeEvent.data);
     if (height > 0) {

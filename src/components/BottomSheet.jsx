@@ -5,6 +5,7 @@ import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {useBottomInset} from '../hooks/useBottomInset';
+import {useIsScreenCovered} from '../hooks/useIsScreenCovered';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {SheetDismissContext} from '../hooks/useSheetDismiss';
 import {selectIsLocked} from '../redux/lockSlice';
@@ -13,8 +14,8 @@ import {createThemedStyles} from '../theme/useTheme';
 
 /**
  * A sheet that is open while it is mounted; `onClose` asks the owner to unmount it.
- * A native modal stays above the lock, so it renders nothing while the app is
- * locked: keep form state in the owner. `isBusy` prevents dismissal.
+ * A native modal stays above the lock and above a screen that a link opens, so it
+ * renders nothing then: keep form state in the owner. `isBusy` prevents dismissal.
  */
 const BottomSheet = ({
   header,
@@ -28,7 +29,8 @@ const BottomSheet = ({
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const isHidden = useSelector(selectIsLocked) && !isAboveLock;
+  const isLocked = useSelector(selectIsLocked);
+  const isHidden = useIsScreenCovered() || (isLocked && !isAboveLock);
   const isMotionReduced = useReducedMotion();
   const [isVisible, setIsVisible] = useState(true);
   const afterCloseRef = useRef(null);

@@ -33,6 +33,8 @@ export const createCacheStorage = ({encryptedStore, secureStore, crypto}) => {
 
     remove: name => encryptedStore.removeItem(KEY_PREFIX + name),
 
+    deleteKey: () => secureStore.removeItem(KEY_NAME),
+
     clear: async () => {
       const key = createKey();
       encryptedStore.reset(key);

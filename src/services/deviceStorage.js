@@ -66,6 +66,7 @@ export const createDeviceStorage = platform => {
         await Promise.all([
           tokenStore.clear(),
           pinLock.clear(),
+          cacheStorage.deleteKey(),
           draftStorage.deleteKey(),
         ]);
         await keyValueStore.setItem(INSTALL_MARKER, '1');

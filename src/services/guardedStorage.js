@@ -1,5 +1,5 @@
 /**
- * Wraps `storage` so that it refuses to write after a failed read. redux-persist
+ * Wraps `storage` so that it writes nothing after a failed read. redux-persist
  * treats a failed read as empty state, and would overwrite the stored value with it.
  */
 export const createGuardedStorage = storage => {
@@ -14,10 +14,9 @@ export const createGuardedStorage = storage => {
       }
     },
     setItem: async (name, value) => {
-      if (readError) {
-        throw new Error(`Refusing to write ${name} after a failed read`);
+      if (!readError) {
+        await storage.setItem(name, value);
       }
-      await storage.setItem(name, value);
     },
     removeItem: name => storage.removeItem(name),
     getReadError: () => readError,

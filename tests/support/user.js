@@ -20,14 +20,20 @@ export const getTopLayer = () => {
 /** Like findBy, but in whichever layer is on top at each attempt. A failing getBy would print the tree every time. */
 const findInTopLayer = async (queryName, ...parameters) => {
   const queryAll = () => getTopLayer()[`queryAll${queryName}`](...parameters);
-  await waitFor(() => expect(queryAll().length).toBe(1)).catch(() => {});
+  const waitForOneMatch = () =>
+    waitFor(() => expect(queryAll().length).toBe(1));
+  // After a timeout, getBy throws the more helpful error.
+  await waitForOneMatch().catch(() => {});
   return getTopLayer()[`get${queryName}`](...parameters);
 };
 
 /** Waits for the one enabled control with this accessible name, and presses it. */
 export const tap = async (name, role = 'button') => {
   const control = await findInTopLayer('ByRole', role, {name, disabled: false});
-  await act(async () => fireEvent.press(control));
+  // fireEvent returns the handler's promise, which act must not wait for.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 };
 
 export const typeInto = async (label, text) => {

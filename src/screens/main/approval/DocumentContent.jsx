@@ -29,7 +29,11 @@ const DocumentContent = ({document, memberId}) => {
           <FieldTable rows={fieldRows} />
         </Card>
       )}
-      <BodyCard html={document.bodyHtml} title={document.title} />
+      <BodyCard
+        html={document.bodyHtml}
+        title={document.title}
+        moduleKey="approval"
+      />
       <AttachmentsCard attachments={document.attachments} />
       <HistoryCard history={document.history} />
     </>
