@@ -2,9 +2,11 @@ import {useCallback, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ConnectionBanner from '../../../components/ConnectionBanner';
+import ErrorState from '../../../components/ErrorState';
 import IconButton from '../../../components/IconButton';
 import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
 import SectionTitle from '../../../components/SectionTitle';
 import SegmentedControl from '../../../components/SegmentedControl';
 import TabHeader from '../../../components/TabHeader';
@@ -16,6 +18,7 @@ import EmptyDay from './EmptyDay';
 import EventRow from './EventRow';
 import {ALL_SCOPES, SCOPES} from './eventScopes';
 import MonthCard from './MonthCard';
+import MonthGrid from './MonthGrid';
 import {useMonthEvents} from './useMonthEvents';
 import {useToday} from './useToday';
 
@@ -59,11 +62,35 @@ const CalendarScreen = ({navigation, route}) => {
   const dayList = {
     list: query.currentData,
     items: eventsByDate.get(selectedDate),
-    error: query.isFetching ? undefined : query.error,
-    retry: query.refetch,
     restart: query.refetch,
     hasNextPage: false,
   };
+  const hasFailed = query.isError && !query.isFetching && !query.currentData;
+
+  const renderMonthCard = content => (
+    <MonthCard
+      today={today}
+      selectedDate={selectedDate}
+      onSelectDate={setSelectedDate}>
+      {content}
+    </MonthCard>
+  );
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {renderMonthCard(
+        <MonthGrid
+          weeks={weeks}
+          eventsByDate={eventsByDate}
+          today={today}
+          selectedDate={selectedDate}
+          onSelectDate={setSelectedDate}
+        />,
+      )}
+      <SectionTitle>
+        {formatCalendarDate(selectedDate, DAY_TITLE_FORMAT)}
+      </SectionTitle>
+    </View>
+  );
 
   return (
     <Screen>
@@ -90,25 +117,23 @@ const CalendarScreen = ({navigation, route}) => {
       <ConnectionBanner
         updatedAt={query.currentData && query.fulfilledTimeStamp}
       />
-      <PagedList
-        pagedList={dayList}
-        renderItem={renderEvent}
-        ListHeaderComponent={
-          <View style={styles.listHeader}>
-            <MonthCard
-              weeks={weeks}
-              eventsByDate={eventsByDate}
-              today={today}
-              selectedDate={selectedDate}
-              onSelectDate={setSelectedDate}
-            />
-            <SectionTitle>
-              {formatCalendarDate(selectedDate, DAY_TITLE_FORMAT)}
-            </SectionTitle>
-          </View>
-        }
-        emptyState={<EmptyDay scopeFilter={scopeFilter} onAdd={openNewEvent} />}
-      />
+      {hasFailed ? (
+        // The error replaces the grid, which would look like a month without events.
+        <ScrollContent>
+          {renderMonthCard(
+            <ErrorState error={query.error} onRetry={query.refetch} />,
+          )}
+        </ScrollContent>
+      ) : (
+        <PagedList
+          pagedList={dayList}
+          renderItem={renderEvent}
+          ListHeaderComponent={listHeader}
+          emptyState={
+            <EmptyDay scopeFilter={scopeFilter} onAdd={openNewEvent} />
+          }
+        />
+      )}
     </Screen>
   );
 };

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import BottomBar from '../../../components/BottomBar';
 import Button from '../../../components/Button';
@@ -28,6 +28,7 @@ const EventForm = ({event, date, scope}) => {
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const {control, saveTask, isFinished, removeEvent, discardRequest} =
     useEventForm({event, date, scope});
+  const isBusy = saveTask.isRunning || isFinished;
 
   const validateTitle = title => {
     const problem = findEventTitleProblem(title);
@@ -52,7 +53,9 @@ const EventForm = ({event, date, scope}) => {
         title={t(event ? 'calendar.form.editEvent' : 'calendar.newEvent')}
       />
       <ConnectionBanner />
-      <ScrollContent ref={scrollRef}>
+      <ScrollContent
+        ref={scrollRef}
+        contentContainerStyle={isBusy && styles.busy}>
         <Card>
           <FormTextField
             control={control}
@@ -74,14 +77,14 @@ const EventForm = ({event, date, scope}) => {
             <Button
               variant="dangerOutline"
               label={t('calendar.delete.action')}
-              isDisabled={!isOnline || saveTask.isRunning || isFinished}
+              isDisabled={!isOnline || isBusy}
               onPress={confirmDelete}
             />
           )}
           <Button
             label={t('calendar.form.save')}
             isDisabled={!isOnline}
-            isLoading={saveTask.isRunning || isFinished}
+            isLoading={isBusy}
             onPress={() => saveTask.run(scrollToError)}
           />
         </ButtonRow>
@@ -118,3 +121,8 @@ const EventForm = ({event, date, scope}) => {
 };
 
 export default EventForm;
+
+const styles = StyleSheet.create({
+  // An edit during a save would be lost when the form closes.
+  busy: {pointerEvents: 'none'},
+});

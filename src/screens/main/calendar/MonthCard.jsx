@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import IconButton from '../../../components/IconButton';
@@ -8,25 +8,16 @@ import Typography from '../../../components/Typography';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {COMPACT_FONT_SCALE, SPACING} from '../../../theme/tokens';
 import {addMonths, getMonth} from '../../../utils/calendarMonth';
-import DayCell from './DayCell';
 
 const MONTH_TITLE_FORMAT = {year: 'numeric', month: 'long'};
-const WEEKDAY_FORMAT = {weekday: 'narrow'};
 
-/** The grid of the month that holds `selectedDate`. */
-const MonthCard = ({
-  weeks,
-  eventsByDate,
-  today,
-  selectedDate,
-  onSelectDate,
-}) => {
+/** Names the month that holds `selectedDate` and moves to another, above `children`. */
+const MonthCard = ({today, selectedDate, onSelectDate, children}) => {
   const {t} = useTranslation();
   const {formatCalendarDate} = useFormatters();
-  const month = getMonth(selectedDate);
 
   const changeMonth = monthCount => {
-    const newMonth = addMonths(month, monthCount);
+    const newMonth = addMonths(getMonth(selectedDate), monthCount);
     onSelectDate(newMonth === getMonth(today) ? today : `${newMonth}-01`);
   };
 
@@ -61,35 +52,7 @@ const MonthCard = ({
           onPress={() => changeMonth(1)}
         />
       </Row>
-      <View aria-hidden style={styles.week}>
-        {weeks[0].map(date => (
-          <Typography
-            key={date}
-            variant="caption"
-            color="muted"
-            isCentered
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.weekday}>
-            {formatCalendarDate(date, WEEKDAY_FORMAT)}
-          </Typography>
-        ))}
-      </View>
-      {weeks.map(week => (
-        <View key={week[0]} style={styles.week}>
-          {week.map((date, dayIndex) => (
-            <DayCell
-              key={date}
-              date={date}
-              events={eventsByDate.get(date)}
-              isSunday={dayIndex === 0}
-              isInMonth={getMonth(date) === month}
-              isToday={date === today}
-              isSelected={date === selectedDate}
-              onSelect={onSelectDate}
-            />
-          ))}
-        </View>
-      ))}
+      {children}
     </Card>
   );
 };
@@ -100,6 +63,4 @@ const styles = StyleSheet.create({
   card: {gap: 0, padding: SPACING.xs},
   header: {gap: 0, paddingLeft: SPACING.md},
   title: {flex: 1},
-  week: {flexDirection: 'row'},
-  weekday: {flex: 1, paddingVertical: SPACING.xs},
 });

@@ -72,6 +72,6 @@ export default WallTimeFields;
 const styles = StyleSheet.create({
   group: {gap: SPACING.sm},
   row: {flexDirection: 'row'},
-  date: {flex: 5},
-  time: {flex: 4},
+  date: {flex: 10},
+  time: {flex: 7},
 });
