@@ -3,14 +3,18 @@ import {
   configureStore,
   createListenerMiddleware,
 } from '@reduxjs/toolkit';
-import {persistReducer} from 'redux-persist';
+import {createTransform, persistReducer} from 'redux-persist';
 import {sessionRejected} from '../api/apiActions';
 import {baseApi} from '../api/baseApi';
 import {PERSIST_KEYS} from '../services/deviceStorage';
+import {createDraftFiles} from '../services/draftFiles';
+import {createReportingStorage} from '../services/reportingStorage';
+import {createTransferQueue} from '../utils/createTransferQueue';
 import connectionSlice from './connectionSlice';
+import draftActivitySlice, {draftWriteFinished} from './draftActivitySlice';
 import {startCacheListeners} from './listeners/cacheListeners';
 import {startConnectionListeners} from './listeners/connectionListeners';
-import localDraftsSlice from './localDraftsSlice';
+import localDraftsSlice, {omitUnkeptDrafts} from './localDraftsSlice';
 import lockSlice from './lockSlice';
 import notificationSlice from './notificationSlice';
 import serverProfileSlice from './serverProfileSlice';
@@ -20,13 +24,23 @@ import {endSession} from './sessionThunks';
 // With a timeout, redux-persist would treat a slow read as empty state.
 const PERSIST_OPTIONS = {version: 1, keyPrefix: '', timeout: 0};
 
-/** Thunks, endpoints and listeners get `services` as their extra argument. */
+const keptDraftsTransform = createTransform(omitUnkeptDrafts, null, {
+  whitelist: ['drafts'],
+});
+
+/** Thunks, endpoints and listeners get `services`, `draftFiles` and `uploadQueue` as their extra argument. */
 export const createAppStore = (services, {profileStorage, draftStorage}) => {
-  const listeners = createListenerMiddleware({extra: services});
+  const extraArgument = {
+    ...services,
+    draftFiles: createDraftFiles(services.platform),
+    uploadQueue: createTransferQueue(),
+  };
+  const listeners = createListenerMiddleware({extra: extraArgument});
   const store = configureStore({
     reducer: combineReducers({
       [baseApi.reducerPath]: baseApi.reducer,
       connection: connectionSlice.reducer,
+      draftActivity: draftActivitySlice.reducer,
       lock: lockSlice.reducer,
       notification: notificationSlice.reducer,
       session: sessionSlice.reducer,
@@ -39,14 +53,21 @@ export const createAppStore = (services, {profileStorage, draftStorage}) => {
         serverProfileSlice.reducer,
       ),
       localDrafts: persistReducer(
-        {...PERSIST_OPTIONS, key: PERSIST_KEYS.drafts, storage: draftStorage},
+        {
+          ...PERSIST_OPTIONS,
+          key: PERSIST_KEYS.drafts,
+          storage: createReportingStorage(draftStorage, hasFailed =>
+            store.dispatch(draftWriteFinished(hasFailed)),
+          ),
+          transforms: [keptDraftsTransform],
+        },
         localDraftsSlice.reducer,
       ),
     }),
     // The two checks walk the whole state on every action, which stalls a debug build with long lists.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: {extraArgument: services},
+        thunk: {extraArgument},
         immutableCheck: false,
         serializableCheck: false,
       })

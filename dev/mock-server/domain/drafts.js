@@ -75,7 +75,9 @@ const findExistingDraft = (organization, drafterId, {id, clientDraftId}) => {
   const document = [...organization.documents.values()].find(
     candidate =>
       candidate.drafterId === drafterId &&
-      (id ? candidate.id === id : candidate.clientDraftId === clientDraftId),
+      (id
+        ? candidate.id === id
+        : candidate.clientDraftIds?.includes(clientDraftId)),
   );
   if (id && !document) {
     throw new HttpError(404, 'not_found');
@@ -108,7 +110,8 @@ const receiveDraft = (organization, drafterId, draft) => {
     id: existingDraft?.id,
     drafterId,
     action,
-    clientDraftId,
+    // A saved draft is edited under a new clientDraftId, and the earlier ones must still lead to it.
+    clientDraftIds: [...(existingDraft?.clientDraftIds ?? []), clientDraftId],
     templateId,
     title,
     bodyText,

@@ -5,6 +5,9 @@ import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import {selectIsOnline} from '../../../redux/connectionSlice';
 import {canActOn, canWithdraw} from '../../../utils/approvalRules';
+import {canEditDraft, canRedraft} from '../../../utils/draftRules';
+import RedraftBar from '../draft/RedraftBar';
+import SavedDraftBar from '../draft/SavedDraftBar';
 import NextDocumentBar from './NextDocumentBar';
 
 /** The bottom bar that fits the document's state and the member's part in it, if any. */
@@ -62,7 +65,12 @@ const DocumentActionBar = ({
       </BottomBar>
     );
   }
-  return null;
+  if (canEditDraft(document, memberId)) {
+    return <SavedDraftBar document={document} />;
+  }
+  return canRedraft(document, memberId) ? (
+    <RedraftBar document={document} />
+  ) : null;
 };
 
 export default DocumentActionBar;

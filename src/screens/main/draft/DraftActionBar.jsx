@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import BottomBar from '../../../components/BottomBar';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import {selectIsOnline} from '../../../redux/connectionSlice';
+import RetryNotice from './RetryNotice';
+import {useDraftErrorText} from './useDraftErrorText';
+import WriteFailureNotice from './WriteFailureNotice';
+
+/** Save and Submit, under the last failure. `blocker` is a key of `draft.hints`. `unplacedMessages` are the server's errors for no input. */
+const DraftActionBar = ({
+  send: {action, isRunning, error},
+  blocker,
+  unplacedMessages,
+  onSave,
+  onSubmit,
+  onRetry,
+}) => {
+  const {t} = useTranslation();
+  const describeError = useDraftErrorText();
+  const isOnline = useSelector(selectIsOnline);
+  const hintKey = blocker || (!isOnline && 'offline');
+
+  const getButtonState = buttonAction => ({
+    isLoading: isRunning && action === buttonAction,
+    isDisabled: isRunning ? action !== buttonAction : Boolean(hintKey),
+  });
+  const saveState = getButtonState('save');
+  const submitState = getButtonState('submit');
+
+  return (
+    <BottomBar hint={hintKey && t(`draft.hints.${hintKey}`)}>
+      <WriteFailureNotice />
+      {error?.fieldErrors && (
+        <RetryNotice
+          title={describeError(error).title}
+          message={unplacedMessages.join('\n')}
+        />
+      )}
+      {error && !error.fieldErrors && (
+        <RetryNotice
+          {...describeError(error)}
+          onRetry={blocker ? null : onRetry}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('draft.save')}
+          onPress={onSave}
+          {...saveState}
+        />
+        <Button
+          icon="paper-plane"
+          label={t('draft.submit.action')}
+          onPress={onSubmit}
+          {...submitState}
+        />
+      </ButtonRow>
+    </BottomBar>
+  );
+};
+
+export default DraftActionBar;

@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectHasDraftWriteFailed} from '../../../redux/draftActivitySlice';
+import {draftWriteRetried} from '../../../redux/localDraftsSlice';
+import RetryNotice from './RetryNotice';
+
+/** Shows while the latest edits exist only in memory. */
+const WriteFailureNotice = () => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  return useSelector(selectHasDraftWriteFailed) ? (
+    <RetryNotice
+      title={t('errors.storage_failed.title')}
+      message={t('draft.writeFailed')}
+      onRetry={() => dispatch(draftWriteRetried())}
+    />
+  ) : null;
+};
+
+export default WriteFailureNotice;

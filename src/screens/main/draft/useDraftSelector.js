@@ -1,0 +1,16 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {selectDraft} from '../../../redux/localDraftsSlice';
+
+/** Selects from a draft. A removed draft keeps its last value, so that its screen can animate away. */
+export const useDraftSelector = (draftId, select) => {
+  const value = useSelector(state => {
+    const draft = selectDraft(state, draftId);
+    return draft && select(draft);
+  });
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== undefined && value !== lastValue) {
+    setLastValue(value);
+  }
+  return value === undefined ? lastValue : value;
+};
