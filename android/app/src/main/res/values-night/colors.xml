@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#F3F4F6</color>
+</resources>
