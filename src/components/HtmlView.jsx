@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {usePlatform} from '../hooks/useServices';
 import {createHtmlPage} from '../utils/createHtmlPage';
@@ -6,6 +6,8 @@ import {createHtmlPage} from '../utils/createHtmlPage';
 // The WebView hands a URL outside this list to the system, without asking the callback.
 const ALL_ORIGINS = ['*'];
 const NO_DATA_DETECTORS = ['none'];
+// A page that crashes its own process must not be reloaded forever.
+const MAX_RESTART_COUNT = 5;
 
 const allowOnlyOwnPage = ({url}) => url === 'about:blank';
 
@@ -17,8 +19,16 @@ const HtmlView = ({html, padding, ...webViewProps}) => {
     () => ({html: createHtmlPage(html, {fontScale, padding})}),
     [html, fontScale, padding],
   );
+  // The system can end the page's process to free memory, which leaves the WebView blank.
+  const [restartCount, setRestartCount] = useState(0);
+  const restartWebView = () =>
+    setRestartCount(count => Math.min(count + 1, MAX_RESTART_COUNT));
+
   return (
     <WebView
+      key={restartCount}
+      onContentProcessDidTerminate={restartWebView}
+      onRenderProcessGone={restartWebView}
       source={source}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={allowOnlyOwnPage}

@@ -33,6 +33,11 @@ const createIosBiometrics = () => ({
   disable: () => Keychain.resetGenericPassword({service: SERVICE}),
 });
 
+// The library uses the same prefix when it has no activity to show the prompt in.
+const isUnusableKeyError = ({code = ''}) =>
+  code.startsWith('Error signing payload') &&
+  !code.includes('FragmentActivity');
+
 // Only a key that needs authentication for each use is invalidated by a new enrollment on Android.
 const createAndroidBiometrics = () => {
   const sensor = new ReactNativeBiometrics({allowDeviceCredentials: false});
@@ -49,9 +54,7 @@ const createAndroidBiometrics = () => {
         });
         return success ? 'success' : 'cancelled';
       } catch (error) {
-        return error.code?.startsWith('Error signing payload')
-          ? 'invalidated'
-          : 'failed';
+        return isUnusableKeyError(error) ? 'invalidated' : 'failed';
       }
     },
     disable: () => sensor.deleteKeys(),

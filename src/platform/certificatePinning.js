@@ -18,6 +18,8 @@ const readNativeMessage = error => {
   }
 };
 
+const toPinSetKey = hashes => [...new Set(hashes)].sort().join();
+
 export const createCertificatePinning = () => {
   const appliedPinsByHost = new Map();
   const failureTimesByHost = new Map();
@@ -41,14 +43,14 @@ export const createCertificatePinning = () => {
       await initializeSslPinning({
         [host]: {includeSubdomains: false, publicKeyHashes},
       });
-      appliedPinsByHost.set(host, hashes.join());
+      appliedPinsByHost.set(host, toPinSetKey(hashes));
     },
 
     /** iOS reuses the TLS session of a contacted host, so it would not check new pins. */
     requiresRestart: (host, hashes) =>
       Platform.OS === 'ios' &&
       appliedPinsByHost.has(host) &&
-      appliedPinsByHost.get(host) !== hashes.join(),
+      appliedPinsByHost.get(host) !== toPinSetKey(hashes),
 
     isCertificateError: async (error, host) => {
       if (isCertificateMessage(readNativeMessage(error))) {

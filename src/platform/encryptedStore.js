@@ -17,20 +17,18 @@ export const createEncryptedStore = () => {
     /** `encryptionKey` has 32 characters. `isNewKey` discards what an earlier key encrypted. */
     open: async (encryptionKey, {isNewKey}) => {
       // MMKV keeps one native instance for the process, and deleteMMKV frees it while it is in use.
-      if (mmkv) {
+      if (!mmkv) {
         if (isNewKey) {
-          reset(encryptionKey);
+          deleteMMKV(STORE_ID);
         }
-        return;
+        mmkv = createMMKV({
+          id: STORE_ID,
+          encryptionKey,
+          encryptionType: ENCRYPTION_TYPE,
+        });
+      } else if (isNewKey) {
+        reset(encryptionKey);
       }
-      if (isNewKey) {
-        deleteMMKV(STORE_ID);
-      }
-      mmkv = createMMKV({
-        id: STORE_ID,
-        encryptionKey,
-        encryptionType: ENCRYPTION_TYPE,
-      });
       if (!mmkv.isEncrypted) {
         throw new Error(`MMKV store ${STORE_ID} opened without encryption`);
       }

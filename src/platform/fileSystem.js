@@ -6,6 +6,16 @@ const {fs, ios, android} = ReactNativeBlobUtil;
 // Each part crosses to native code as base64, so a large file is written in parts.
 const PART_SIZE_BYTES = 3 * 1024 * 1024;
 
+// The same directories hold files of the system, the WebView and the image cache.
+const PICKER_ENTRY_NAMES = [
+  // keepLocalCopy's directories, and iOS photos.
+  /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}(\.\w+)?$/i,
+  // Android photos.
+  /^rn_image_picker_lib_temp_/,
+  // The directory that iOS imports picked documents into.
+  /-Inbox$/,
+];
+
 const draftDirectory = `${fs.dirs.DocumentDir}/drafts`;
 
 const readBlobAsBase64 = blob =>
@@ -19,8 +29,13 @@ const readBlobAsBase64 = blob =>
 
 const createParentDirectory = async path => {
   const directory = path.slice(0, path.lastIndexOf('/'));
-  if (!(await fs.exists(directory))) {
+  try {
     await fs.mkdir(directory);
+  } catch (error) {
+    // mkdir rejects an existing directory, which a concurrent call may have just created.
+    if (!(await fs.exists(directory))) {
+      throw error;
+    }
   }
 };
 
@@ -29,6 +44,16 @@ const remove = async path => {
     await fs.unlink(path);
   }
 };
+
+const removePickerEntries = async directory => {
+  const names = (await fs.ls(directory)).filter(name =>
+    PICKER_ENTRY_NAMES.some(pattern => pattern.test(name)),
+  );
+  await Promise.all(names.map(name => remove(`${directory}/${name}`)));
+};
+
+// Android matches an intent's type exactly, so "Text/CSV; charset=utf-8" finds no app.
+const toIntentType = mimeType => mimeType.split(';')[0].trim().toLowerCase();
 
 export const fileSystem = {
   downloadDirectory: `${fs.dirs.CacheDir}/downloads`,
@@ -59,10 +84,10 @@ export const fileSystem = {
   /** Moves a picked file to `path`, which is inside `draftDirectory`. */
   keepDraftFile: async (sourcePath, path) => {
     await createParentDirectory(path);
-    await fs.mv(sourcePath, path);
     if (Platform.OS === 'ios') {
       await ios.excludeFromBackupKey(draftDirectory);
     }
+    await fs.mv(sourcePath, path);
   },
 
   createFormPart: async ({path, name, mimeType}) => ({
@@ -75,15 +100,14 @@ export const fileSystem = {
   openFile: (path, mimeType) =>
     Platform.OS === 'ios'
       ? ios.presentPreview(path).catch(() => ios.presentOpenInMenu(path))
-      : android.actionViewIntent(path, mimeType),
+      : android.actionViewIntent(path, toIntentType(mimeType)),
 
   /** Deletes the copies that the pickers leave behind. */
   removeTemporaryFiles: async () => {
-    const directory =
+    const directories =
       Platform.OS === 'ios'
-        ? `${fs.dirs.DocumentDir}/../tmp`
-        : fs.dirs.CacheDir;
-    const names = await fs.ls(directory);
-    await Promise.all(names.map(name => remove(`${directory}/${name}`)));
+        ? [fs.dirs.CacheDir, fs.dirs.DocumentDir.replace(/Documents$/, 'tmp')]
+        : [fs.dirs.CacheDir];
+    await Promise.all(directories.map(removePickerEntries));
   },
 };
