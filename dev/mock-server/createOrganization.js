@@ -1,5 +1,7 @@
 const {EventEmitter} = require('node:events');
 const {loadAttachments} = require('./domain/attachments');
+const {seedBoards} = require('./domain/boards');
+const {seedMailboxes} = require('./domain/mailboxes');
 const {seedDocuments} = require('./domain/seedDocuments');
 const departments = require('./fixtures/departments.json');
 const members = require('./fixtures/members.json');
@@ -23,6 +25,8 @@ const createOrganization = fixture => {
     attachments: loadAttachments(),
     documents: new Map(),
     documentSequence: 0,
+    mailboxes: new Map(members.map(({id}) => [id, new Map()])),
+    boards: new Map(),
     failedSignInCounts: new Map(),
     challenges: new Map(),
     accessTokens: new Map(),
@@ -32,6 +36,8 @@ const createOrganization = fixture => {
     eventEmitter: new EventEmitter().setMaxListeners(0),
   };
   seedDocuments(organization);
+  seedMailboxes(organization);
+  seedBoards(organization);
   organization.events = [];
   return organization;
 };

@@ -19,6 +19,14 @@ const loadAttachments = () =>
     ]),
   );
 
+/** Stores a copy of attachment `sourceId` with `overrides`, which hold its id and its readers. */
+const copyAttachment = ({attachments}, sourceId, overrides) => {
+  const {name, mimeType, bytes} = attachments.get(sourceId);
+  const copy = {name, mimeType, bytes, ...overrides};
+  attachments.set(copy.id, copy);
+  return copy;
+};
+
 const presentAttachment = ({id, name, mimeType, bytes}) => ({
   id,
   name,
@@ -33,6 +41,7 @@ const getAttachmentLimits = ({settings}) =>
   };
 
 module.exports = {
+  copyAttachment,
   getAttachmentLimits,
   loadAttachments,
   presentAttachment,
