@@ -17,6 +17,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: [
         '<rootDir>/{src,dev/fakes,tests/acceptance,tests/flows}/**/*.test.js?(x)',
+        '<rootDir>/dev/*.test.js',
       ],
       transform: {'\\.jsx$': 'babel-jest'},
       transformIgnorePatterns: [

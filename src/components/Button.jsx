@@ -70,7 +70,7 @@ const useStyles = createThemedStyles(colors => ({
   button: {
     minHeight: BUTTON_HEIGHT,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
   },

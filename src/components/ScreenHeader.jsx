@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {COMPACT_FONT_SCALE, SPACING} from '../theme/tokens';
+import {COMPACT_FONT_SCALE, HEADER_HEIGHT, SPACING} from '../theme/tokens';
 import Gradient from './Gradient';
 import IconButton from './IconButton';
 import Typography from './Typography';
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: SPACING.xs,
   },
   side: {minWidth: 64},

@@ -46,5 +46,5 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  actions: {gap: SPACING.sm, marginTop: SPACING.sm},
+  actions: {minWidth: 128, gap: SPACING.sm, marginTop: SPACING.sm},
 }));

@@ -1,6 +1,6 @@
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import {SPACING} from '../theme/tokens';
+import {HEADER_HEIGHT, SPACING} from '../theme/tokens';
 import ToastCard from './ToastCard';
 
 const renderToast = toastProps => <ToastCard {...toastProps} />;
@@ -10,10 +10,11 @@ const TOAST_CONFIG = {
   info: renderToast,
 };
 
+/** Toasts show below the header, where they do not cover Back. */
 const ToastHost = () => (
   <Toast
     config={TOAST_CONFIG}
-    topOffset={useSafeAreaInsets().top + SPACING.xs}
+    topOffset={useSafeAreaInsets().top + HEADER_HEIGHT + SPACING.sm}
   />
 );
 

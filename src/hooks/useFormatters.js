@@ -2,6 +2,8 @@ import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePlatform} from './useServices';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const FormattersContext = createContext(null);
 
 /** The formatters of utils/formatters for the device's locale and time zone. */
@@ -11,9 +13,7 @@ export const useFormatters = () => useContext(FormattersContext);
 export const useRecentInstantText = instant => {
   const {t} = useTranslation();
   const {clock} = usePlatform();
-  return useFormatters().formatRecentInstant(
-    instant,
-    clock.now(),
-    t('common.yesterday'),
-  );
+  return useFormatters()
+    .formatRecentInstant(instant, clock.now(), t('common.yesterday'))
+    .replace(/ /g, NO_BREAK_SPACE);
 };

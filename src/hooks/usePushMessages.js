@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
@@ -13,6 +14,8 @@ import {useToast} from './useToast';
 export const usePushMessages = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  // Outside a screen this is the navigation container.
+  const navigation = useNavigation();
   const {platform, apiClient} = useServices();
   const {showNotice} = useToast();
   const [channel] = useState(() => platform.createPushChannel(apiClient));
@@ -24,7 +27,12 @@ export const usePushMessages = () => {
   );
 
   const handleMessage = useEffectEvent(async (type, id) => {
-    if (await dispatch(receivePushMessage(type, id))) {
+    const deservesNotice = await dispatch(receivePushMessage(type, id));
+    // The open document shows its own change.
+    if (
+      deservesNotice &&
+      navigation.getCurrentRoute()?.params?.documentId !== id
+    ) {
       showNotice(t(`common.notices.${type}`), t('common.notices.open'), () =>
         dispatch(openRequested({type, id})),
       );

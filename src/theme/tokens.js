@@ -1,5 +1,6 @@
 export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24};
 export const RADIUS = {chip: 6, card: 12, sheet: 20, round: 999};
+export const HEADER_HEIGHT = 56;
 export const BUTTON_HEIGHT = 52;
 export const TOUCH_TARGET = 44;
 export const ANIMATION_DURATION_MS = 200;

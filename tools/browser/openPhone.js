@@ -28,6 +28,7 @@ const openPhone = async (
     width = 390,
     height = 844,
     deviceScaleFactor = 1,
+    initScript,
   } = {},
 ) => {
   const context = await browser.newContext({
@@ -53,6 +54,9 @@ const openPhone = async (
   await devTools
     .send('Emulation.setSafeAreaInsetsOverride', {insets: SAFE_AREA_INSETS})
     .catch(() => {});
+  if (initScript) {
+    await page.addInitScript(initScript);
+  }
   await page.goto(`${url}/app.html`);
 
   const phone = {
@@ -118,4 +122,4 @@ const openPhone = async (
   return phone;
 };
 
-module.exports = {openPhone};
+module.exports = {openPhone, TEST_PIN};

@@ -11,41 +11,40 @@ import {
 import {appActivated} from '../lockSlice';
 import {languageSelected, selectProfile} from '../serverProfileSlice';
 
+const selectIsOffline = state => selectConnectionStatus(state) === 'offline';
+
 /** Probes /discovery after an unanswered request, and keeps probing with backoff while offline. */
 const startProbeListener = startListening => {
-  let isProbing = false;
+  // The probe's own failure must not start another probe.
+  let isProbeInFlight = false;
   startListening({
-    predicate: action =>
-      !isProbing &&
-      (requestUnanswered.match(action) || connectionLost.match(action)),
+    predicate: (action, state, previousState) =>
+      isAnyOf(requestUnanswered, connectionLost)(action) &&
+      !isProbeInFlight &&
+      !selectIsOffline(previousState),
     effect: async (
       action,
-      {dispatch, getState, signal, extra: {apiClient, platform}},
+      {dispatch, getState, signal, cancelActiveListeners, extra},
     ) => {
-      isProbing = true;
+      cancelActiveListeners();
       for (
         let failureCount = 1;
         selectProfile(getState()) && !signal.aborted;
         failureCount += 1
       ) {
-        const error = await fetchDiscovery(apiClient, {
+        isProbeInFlight = true;
+        await fetchDiscovery(extra.apiClient, {
           isBackground: true,
           signal,
-        }).then(
-          () => null,
-          reason => reason,
+        }).catch(
+          error => error.code === 'unreachable' && dispatch(connectionLost()),
         );
-        if (error?.code === 'unreachable') {
-          dispatch(connectionLost());
+        isProbeInFlight = false;
+        if (!selectIsOffline(getState())) {
+          return;
         }
-        if (selectConnectionStatus(getState()) === 'offline') {
-          await waitForBackoff(platform.clock, failureCount, signal);
-        }
-        if (selectConnectionStatus(getState()) !== 'offline') {
-          break;
-        }
+        await waitForBackoff(extra.platform.clock, failureCount, signal);
       }
-      isProbing = false;
     },
   });
 };

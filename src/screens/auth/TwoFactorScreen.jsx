@@ -22,7 +22,7 @@ import {useToast} from '../../hooks/useToast';
 import {sessionEnded} from '../../redux/sessionSlice';
 import {verifyTwoFactorCode} from '../../redux/sessionThunks';
 import {SPACING} from '../../theme/tokens';
-import {extractDigits, joinParts} from '../../utils/text';
+import {extractDigits} from '../../utils/text';
 import TwoFactorCodeField from './TwoFactorCodeField';
 import {useCooldown} from './useCooldown';
 

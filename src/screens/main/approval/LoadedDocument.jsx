@@ -29,7 +29,10 @@ const LoadedDocument = ({document, queue, onRefresh, onOpenNext}) => {
           <ErrorNotice tone="warning" error={actions.conflict} />
         </View>
       )}
-      <ScrollContent refreshControl={<PullToRefresh onRefresh={onRefresh} />}>
+      {/* The key returns an edited document to its top. */}
+      <ScrollContent
+        key={document.contentVersion}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}>
         <DocumentContent document={document} memberId={memberId} />
       </ScrollContent>
       <DocumentActionBar

@@ -22,7 +22,7 @@ const OrganizationSection = () => {
         <SettingsRow
           icon="server-outline"
           title={t('settings.server')}
-          value={formatServerAddress(baseUrl)}
+          subtitle={formatServerAddress(baseUrl)}
         />
         {links.map(({label, url}) => (
           <Fragment key={label + url}>
