@@ -25,7 +25,7 @@ const createOrganization = fixture => {
     attachments: loadAttachments(),
     documents: new Map(),
     documentSequence: 0,
-    mailboxes: new Map(members.map(({id}) => [id, new Map()])),
+    mailboxes: new Map(),
     boards: new Map(),
     failedSignInCounts: new Map(),
     challenges: new Map(),

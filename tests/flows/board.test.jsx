@@ -100,6 +100,8 @@ describe('posts', () => {
   });
 
   it('keeps the loaded posts under the offline banner', async () => {
+    // A response that arrives after the disconnect would count as a connection.
+    app.server.updateSettings({eventsEnabled: false});
     publishPost();
     await openSuggestions();
     await screen.findByText('More bicycle racks');

@@ -10,6 +10,13 @@ const {
 } = require('./articles');
 const {copyAttachment} = require('./attachments');
 
+const getMailbox = ({mailboxes}, memberId) => {
+  if (!mailboxes.has(memberId)) {
+    mailboxes.set(memberId, new Map());
+  }
+  return mailboxes.get(memberId);
+};
+
 /** Stores one copy of the message and its attachments for each recipient, and returns its id. */
 const storeMessage = (
   organization,
@@ -28,9 +35,13 @@ const storeMessage = (
         uploaderId: memberId,
       }),
     );
-    organization.mailboxes
-      .get(memberId)
-      .set(id, {...content, id, time, read, attachments});
+    getMailbox(organization, memberId).set(id, {
+      ...content,
+      id,
+      time,
+      read,
+      attachments,
+    });
   }
   return id;
 };
@@ -40,12 +51,12 @@ const seedMailboxes = organization =>
     storeMessage(organization, resolveHoursAgo(fixture)),
   );
 
-const listMessages = ({mailboxes}, memberId) =>
-  [...mailboxes.get(memberId).values()].sort(compareNewestFirst);
+const listMessages = (organization, memberId) =>
+  [...getMailbox(organization, memberId).values()].sort(compareNewestFirst);
 
 /** Throws 404 for a message that is not in the mailbox of `memberId`. */
-const getMessage = ({mailboxes}, memberId, messageId) => {
-  const message = mailboxes.get(memberId).get(messageId);
+const getMessage = (organization, memberId, messageId) => {
+  const message = getMailbox(organization, memberId).get(messageId);
   if (!message) {
     throw new HttpError(404, 'not_found');
   }
