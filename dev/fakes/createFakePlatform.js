@@ -12,14 +12,20 @@ import {
   createFakeNetworkStatus,
 } from './systemEvents';
 
-/** Fails `send` while the fake device has no connection. */
+const assertConnected = networkStatus => {
+  if (!networkStatus.isConnected()) {
+    throw new Error('The fake device has no connection');
+  }
+};
+
+/** Fails `send` when the fake device has no connection, or loses it before the response. */
 const requireConnection =
   (networkStatus, send) =>
   async (...parameters) => {
-    if (!networkStatus.isConnected()) {
-      throw new Error('The fake device has no connection');
-    }
-    return send(...parameters);
+    assertConnected(networkStatus);
+    const response = await send(...parameters);
+    assertConnected(networkStatus);
+    return response;
   };
 
 /** One PushChannel that delivers the messages of all `channels`. */
