@@ -12,7 +12,7 @@ router.get('/events', ({organization, memberId, query}, response) => {
     throw new HttpError(403, 'module_disabled');
   }
   const startIndex = Number(query.after ?? events.length);
-  if (!(startIndex <= events.length)) {
+  if (!(startIndex >= 0 && startIndex <= events.length)) {
     throw new HttpError(410, 'cursor_expired');
   }
   const listEvents = () =>
