@@ -6,7 +6,7 @@ const NAMES = {
     haneul: 'Haneul Seo',
     rowoon: 'Rowoon Chae',
     taemin: 'Taemin Oh',
-    jiho: 'Jiho Choi',
+    jiwoo: 'Jiwoo Kim',
   },
   ko: {
     planning: '기획처',
@@ -15,7 +15,7 @@ const NAMES = {
     haneul: '서하늘',
     rowoon: '채로운',
     taemin: '오태민',
-    jiho: '최지호',
+    jiwoo: '김지우',
   },
 };
 
@@ -29,7 +29,44 @@ const openContacts = async phone => {
   await phone.tap(phone.t('common.modules.contacts'), 'tab');
 };
 
+const openForm = async (phone, templateName) => {
+  await phone.signIn('seoyeon.lee');
+  await phone.tap(phone.t('approval.newDraft'));
+  await tapRow(phone, templateName);
+};
+
 module.exports = {
+  picker: async ({phone, capture}) => {
+    const {t} = phone;
+    const names = NAMES[phone.language];
+    await openForm(phone, '(Leave request|휴가 신청서)');
+    await phone.tap(t('draft.line.edit'));
+    await capture('picker');
+    await searchMembers(phone, names.finance);
+    await tapRow(phone, names.hana, 'checkbox');
+    await capture('picker-search');
+    await phone.tap(t('common.close'));
+    await capture('picker-discard');
+  },
+
+  pickerOffline: async ({phone, capture}) => {
+    const {t} = phone;
+    const names = NAMES[phone.language];
+    await openForm(phone, '(Leave request|휴가 신청서)');
+    await phone.setConnected(false);
+    await phone.tap(t('draft.line.edit'));
+    await phone.tap(t('directory.picker.remove', {name: names.taemin}));
+    await phone.tap(t('directory.picker.remove', {name: names.jiwoo}));
+    await capture('picker-offline');
+  },
+
+  pickerLongLine: async ({phone, server, capture}) => {
+    server.addLargeTemplate({fieldCount: 0, stepCount: 20});
+    await openForm(phone, '(Large form|대형 양식)');
+    await phone.tap(phone.t('draft.line.edit'));
+    await capture('picker-long-line');
+  },
+
   contacts: async ({phone, capture}) => {
     const {t} = phone;
     const names = NAMES[phone.language];

@@ -55,7 +55,8 @@ const PickedStepList = ({line, onChange}) => {
         scrollOffsetRef.current = nativeEvent.contentOffset.y;
       }}
       onContentSizeChange={revealAddedStep}
-      style={[styles.list, {maxHeight}]}>
+      style={[styles.list, {maxHeight}]}
+      contentContainerStyle={styles.content}>
       {line.map((member, index) => (
         <PickedStepRow
           key={member.id}
@@ -73,5 +74,7 @@ const PickedStepList = ({line, onChange}) => {
 export default PickedStepList;
 
 const styles = StyleSheet.create({
-  list: {marginTop: -SPACING.xs, marginRight: -SPACING.md},
+  // The rows scroll up to the bar's border, past its padding.
+  list: {marginTop: -SPACING.md, marginRight: -SPACING.md},
+  content: {paddingTop: SPACING.xs},
 });

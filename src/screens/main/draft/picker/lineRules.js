@@ -1,3 +1,4 @@
+import {haveSameIds} from '../../../../utils/draftRules';
 import {concatUnique} from '../../../../utils/paging';
 
 // A line is an array of members in approval order.
@@ -7,8 +8,10 @@ export const sanitizeLine = (members, drafterId) =>
   concatUnique(members ?? []).filter(({id}) => id !== drafterId);
 
 export const isSameLine = (firstLine, secondLine) =>
-  firstLine.length === secondLine.length &&
-  firstLine.every(({id}, index) => id === secondLine[index].id);
+  haveSameIds(
+    firstLine,
+    secondLine.map(({id}) => id),
+  );
 
 /** Removes `member` from `line`, or appends a member who is not in it. */
 export const toggleApprover = (line, member) =>
