@@ -2,21 +2,20 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {memberSearchList} from '../../api/directoryApi';
 import {usePagedList} from '../../hooks/usePagedList';
+import GroupedRow from '../GroupedRow';
 import PagedList from '../PagedList';
 import StatePanel from '../StatePanel';
-import DirectoryCell from './DirectoryCell';
 
 const MemberSearchResults = ({query, renderMember}) => {
   const {t} = useTranslation();
   const pagedList = usePagedList(memberSearchList, query);
 
   const renderRow = ({item: member, index}) => (
-    <DirectoryCell
-      hasDivider
+    <GroupedRow
       isFirst={index === 0}
       isLast={index === pagedList.items.length - 1}>
       {renderMember(member, {hasDepartmentName: true})}
-    </DirectoryCell>
+    </GroupedRow>
   );
 
   return (

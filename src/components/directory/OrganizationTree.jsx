@@ -1,7 +1,7 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {memo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {
   departmentMemberList,
@@ -9,17 +9,23 @@ import {
 } from '../../api/directoryApi';
 import {SPACING} from '../../theme/tokens';
 import ErrorState from '../ErrorState';
+import GroupedRow from '../GroupedRow';
 import PullToRefresh from '../PullToRefresh';
 import Skeleton from '../Skeleton';
 import StatePanel from '../StatePanel';
 import DepartmentRow from './DepartmentRow';
 import DepartmentStatusRow from './DepartmentStatusRow';
-import DirectoryCell from './DirectoryCell';
 import MemberListSubscription from './MemberListSubscription';
 import {useOrganizationRows} from './useOrganizationRows';
 
 // Fills the tallest phone with department rows.
 const INITIAL_ROW_COUNT = 18;
+// Deeper levels share one indent, which leaves room for a name on a narrow phone.
+const MAX_INDENTED_DEPTH = 4;
+
+const getIndentStyle = depth => ({
+  paddingLeft: Math.min(depth, MAX_INDENTED_DEPTH) * SPACING.lg,
+});
 
 /** The organization chart as one virtualized list. `header` scrolls with it, and shows in every state. */
 const OrganizationTree = ({header, renderMember}) => {
@@ -52,13 +58,12 @@ const OrganizationTree = ({header, renderMember}) => {
   };
 
   const renderRow = ({item: row, index}) => (
-    <DirectoryCell
+    <GroupedRow
       isFirst={index === 0}
       isLast={index === rows.length - 1}
-      hasDivider={row.depth === 0}
-      depth={row.depth}>
-      {renderContent(row)}
-    </DirectoryCell>
+      hasDivider={rows[index + 1]?.depth === 0}>
+      <View style={getIndentStyle(row.depth)}>{renderContent(row)}</View>
+    </GroupedRow>
   );
 
   const renderEmptyState = () => {
