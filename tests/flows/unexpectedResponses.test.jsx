@@ -154,6 +154,9 @@ describe('apiVersion', () => {
 });
 
 describe('a response of the wrong shape', () => {
+  // The first event poll would refresh the box without a tap on Retry.
+  beforeEach(() => app.server.updateSettings({eventsEnabled: false}));
+
   it.each([
     ["a proxy's HTML page", PROXY_PAGE],
     ['a redirect', REDIRECT],
