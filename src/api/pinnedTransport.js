@@ -8,6 +8,13 @@ import {
 } from './apiActions';
 import {ApiError, createResponseError} from './ApiError';
 
+/** Encodes every reserved character. axios leaves several as they are, which strict servers refuse. */
+const encodeQueryValue = value =>
+  encodeURIComponent(value).replace(
+    /[!'()*]/g,
+    character => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
+  );
+
 /** Sends every request of the app, to one server, after its pins are applied. */
 export const createPinnedTransport = ({platform, dispatch, getLanguage}) => {
   const {certificatePinning, clock} = platform;
@@ -15,8 +22,7 @@ export const createPinnedTransport = ({platform, dispatch, getLanguage}) => {
     adapter: platform.httpAdapter,
     withCredentials: false,
     validateStatus: null,
-    // The default leaves reserved characters such as ":" unencoded, and writes a space as "+".
-    paramsSerializer: {encode: value => encodeURIComponent(value)},
+    paramsSerializer: {encode: encodeQueryValue},
     headers: {'Cache-Control': 'no-store'},
   });
   const activeControllers = new Set();

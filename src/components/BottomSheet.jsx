@@ -8,7 +8,7 @@ import {useBottomInset} from '../hooks/useBottomInset';
 import {useIsScreenCovered} from '../hooks/useIsScreenCovered';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {SheetDismissContext} from '../hooks/useSheetDismiss';
-import {selectIsLocked} from '../redux/lockSlice';
+import {selectIsAppActive, selectIsLocked} from '../redux/lockSlice';
 import {ANIMATION_DURATION_MS, RADIUS, SPACING} from '../theme/tokens';
 import {createThemedStyles} from '../theme/useTheme';
 
@@ -30,6 +30,7 @@ const BottomSheet = ({
   const {top} = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isLocked = useSelector(selectIsLocked);
+  const isAppActive = useSelector(selectIsAppActive);
   const isHidden = useIsScreenCovered() || (isLocked && !isAboveLock);
   const isMotionReduced = useReducedMotion();
   const [isVisible, setIsVisible] = useState(true);
@@ -90,6 +91,7 @@ const BottomSheet = ({
             onAccessibilityEscape={() => dismiss()}
             style={[
               styles.sheet,
+              !isAppActive && styles.concealed,
               {paddingBottom: Math.max(bottomInset + SPACING.xs, SPACING.lg)},
             ]}>
             <View style={styles.handle} />
@@ -125,6 +127,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  concealed: {opacity: 0},
   handle: {
     alignSelf: 'center',
     width: 36,

@@ -4,12 +4,12 @@ import {createThemedStyles} from '../theme/useTheme';
 import Divider from './Divider';
 
 /** One row of a virtualized list whose rows together look like a single card. */
-const GroupedRow = ({isFirst, isLast, children}) => {
+const GroupedRow = ({isFirst, isLast, hasDivider = true, children}) => {
   const styles = useStyles();
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       {children}
-      {!isLast && <Divider />}
+      {hasDivider && !isLast && <Divider />}
     </View>
   );
 };

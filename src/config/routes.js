@@ -2,7 +2,6 @@ export const ROUTES = {
   serverSetup: 'ServerSetup',
   signIn: 'SignIn',
   twoFactor: 'TwoFactor',
-  lockSetup: 'LockSetup',
   home: 'Home',
   approvalTab: 'ApprovalTab',
   mailTab: 'MailTab',

@@ -1,22 +1,8 @@
-import {useEffect, useState} from 'react';
-import {Keyboard, Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
-const [SHOW_EVENT, HIDE_EVENT] =
-  Platform.OS === 'ios'
-    ? ['keyboardWillShow', 'keyboardWillHide']
-    : ['keyboardDidShow', 'keyboardDidHide'];
+import {useKeyboardVisibility} from './useKeyboardVisibility';
 
 /** The bottom safe-area inset, or 0 while the keyboard covers that area. */
 export const useBottomInset = () => {
   const {bottom} = useSafeAreaInsets();
-  const [isKeyboardVisible, setIsKeyboardVisible] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener(SHOW_EVENT, () => setIsKeyboardVisible(true)),
-      Keyboard.addListener(HIDE_EVENT, () => setIsKeyboardVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return isKeyboardVisible ? 0 : bottom;
+  return useKeyboardVisibility() ? 0 : bottom;
 };

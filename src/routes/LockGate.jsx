@@ -2,12 +2,14 @@ import {useEffect} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import ToastHost from '../components/ToastHost';
-import {selectIsLocked} from '../redux/lockSlice';
+import {selectIsAppActive, selectIsLocked} from '../redux/lockSlice';
 import LockScreen from '../screens/auth/LockScreen';
 
 /** Covers `children` with the lock. They stay mounted, so scroll position and typed text survive it. */
 const LockGate = ({children}) => {
   const isLocked = useSelector(selectIsLocked);
+  // The first frames after a return are drawn before JavaScript has decided whether to lock.
+  const isAppActive = useSelector(selectIsAppActive);
 
   useEffect(() => {
     if (isLocked) {
@@ -20,7 +22,7 @@ const LockGate = ({children}) => {
       <View
         aria-hidden={isLocked}
         collapsable={false}
-        style={[styles.content, isLocked && styles.covered]}>
+        style={[styles.content, (isLocked || !isAppActive) && styles.covered]}>
         {children}
         <ToastHost />
       </View>

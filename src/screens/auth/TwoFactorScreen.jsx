@@ -95,13 +95,11 @@ const TwoFactorScreen = ({navigation, route}) => {
               {t('auth.twoFactor.heading')}
             </Typography>
             <Typography color="secondary" isCentered>
-              {joinParts(
-                t(
-                  isSms ? 'auth.twoFactor.sms' : 'auth.twoFactor.authenticator',
-                ),
-                destination,
-              )}
+              {t(isSms ? 'auth.twoFactor.sms' : 'auth.twoFactor.authenticator')}
             </Typography>
+            {destination ? (
+              <Typography variant="bodyStrong">{destination}</Typography>
+            ) : null}
           </View>
           <TwoFactorCodeField value={code} onChangeText={changeCode} />
           <ErrorNotice error={verifyTask.error ?? resendTask.error} />
