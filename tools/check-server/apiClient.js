@@ -7,7 +7,7 @@ const {
 } = require('./validateResponse');
 const {formatValue, Violation} = require('./Violation');
 
-const SECRET_PROPERTY_NAME = /token|password|challengeId/i;
+const SECRET_PROPERTY_NAMES = ['accessToken', 'refreshToken', 'challengeId'];
 
 const findRedirects = ({request, status, headers}) =>
   status >= 300 && status < 400
@@ -43,7 +43,7 @@ const createApiClient = ({baseUrl, httpClient, report}) => {
     try {
       const text = new TextDecoder('utf-8', {fatal: true}).decode(bytes);
       return JSON.parse(text, (key, value) => {
-        if (SECRET_PROPERTY_NAME.test(key) && value !== null) {
+        if (SECRET_PROPERTY_NAMES.includes(key) && value !== null) {
           report.addSecret(String(value));
         }
         return value;

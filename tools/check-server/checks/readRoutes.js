@@ -44,7 +44,10 @@ const readAsMember = async (context, operations, session) => {
       }
       const {items, attachments} = response.body;
       addSamples(samplesByPath, operation.path, parameters, items);
-      addSamples(samplesByPath, ATTACHMENTS_PATH, {}, attachments);
+      // A file can have 20 MiB, so only the first item with attachments supplies them.
+      if (attachments?.length > 0 && !samplesByPath.has(ATTACHMENTS_PATH)) {
+        addSamples(samplesByPath, ATTACHMENTS_PATH, {}, attachments);
+      }
       if (hasParameter(operation, 'page')) {
         await checkPaging(context, operation, {session, parameters}, response);
       }
