@@ -15,6 +15,8 @@ export const downloadAttachment = async (
   const data = await apiClient.request({
     path: buildPath`/attachments/${attachment.id}`,
     responseType: fileSystem.binaryResponseType,
+    isHtmlExpected:
+      /html/i.test(attachment.mimeType) || /\.html?$/i.test(attachment.name),
     signal,
     onProgress,
   });

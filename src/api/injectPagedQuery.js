@@ -1,6 +1,20 @@
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {PAGE_SIZE} from '../config/limits';
 import {baseApi, toQueryResult} from './baseApi';
 import {extendList, refreshList} from './pageLoader';
+
+/** Keeps the identity of each unchanged row, so that it does not render again. */
+const shareRows = (previousList, list) => {
+  const previousItems = new Map(
+    previousList?.items.map(item => [item.id, item]),
+  );
+  return {
+    ...list,
+    items: list.items.map(item =>
+      copyWithStructuralSharing(previousItems.get(item.id), item),
+    ),
+  };
+};
 
 /**
  * Defines a paged list for `usePagedList`. One cache entry holds all loaded pages
@@ -35,7 +49,7 @@ export const injectPagedQuery = ({name, schema, createRequest}) => {
     } while (
       ![previousList, undefined].includes(selectList(getState(), argument))
     );
-    return nextList;
+    return shareRows(previousList, nextList);
   };
 
   const endpoint = baseApi
@@ -48,7 +62,7 @@ export const injectPagedQuery = ({name, schema, createRequest}) => {
               loadWithoutConflict(refreshList, argument, getState, extra),
             ),
           providesTags: [name],
-          // It would compare every loaded row by index on each refresh.
+          // It compares rows by index, which shifts. shareRows compares them by id.
           structuralSharing: false,
         }),
       }),

@@ -88,7 +88,7 @@ export const createPinnedTransport = ({platform, dispatch, getLanguage}) => {
 
   const sendRequest = async (
     controller,
-    {path, url: absoluteUrl, params, headers, ...config},
+    {path, url: absoluteUrl, params, headers, isHtmlExpected, ...config},
   ) => {
     const {baseUrl, isPinned} = server;
     const url = httpClient.getUri({url: absoluteUrl ?? baseUrl + path, params});
@@ -121,13 +121,21 @@ export const createPinnedTransport = ({platform, dispatch, getLanguage}) => {
     if (result.status >= 300) {
       throw createResponseError(result);
     }
+    // A proxy's sign-in page must not pass for a completed write or a file.
+    if (
+      result.status === 200 &&
+      /^text\/html/i.test(result.headers['content-type']) &&
+      !isHtmlExpected
+    ) {
+      throw new ApiError('invalid_response');
+    }
     return result.data;
   };
 
   return {
     setServer,
 
-    /** Takes `path` (or a same-origin `url`), `timeoutMs`, `onProgress` and axios options. */
+    /** Takes `path` (or a same-origin `url`), `timeoutMs`, `onProgress`, `isHtmlExpected` and axios options. */
     send: async ({signal, ...options}) => {
       const controller = new AbortController();
       const abortRequest = () => controller.abort();

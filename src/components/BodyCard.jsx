@@ -7,7 +7,8 @@ import {ROUTES} from '../config/routes';
 import {PAGE_COLORS} from '../theme/colors';
 import {RADIUS, SPACING} from '../theme/tokens';
 import {useColors} from '../theme/useTheme';
-import {estimateByteCount, isBlank} from '../utils/text';
+import {takeLeadingHtml} from '../utils/takeLeadingHtml';
+import {exceedsByteCount, isBlank} from '../utils/text';
 import Button from './Button';
 import Card from './Card';
 import HtmlView from './HtmlView';
@@ -31,9 +32,10 @@ const BodyCard = ({html, title, moduleKey}) => {
   const needsPageMargin = useColors().surface !== PAGE_COLORS.background;
   const [contentHeight, setContentHeight] = useState(INITIAL_HEIGHT);
   const isTooLarge = useMemo(
-    () => estimateByteCount(html) > MAX_BODY_BYTES,
+    () => exceedsByteCount(html, MAX_BODY_BYTES),
     [html],
   );
+  const leadingHtml = useMemo(() => takeLeadingHtml(html), [html]);
 
   if (isBlank(html)) {
     return null;
@@ -68,7 +70,7 @@ const BodyCard = ({html, title, moduleKey}) => {
           {height: Math.min(contentHeight, MAX_HEIGHT)},
         ]}>
         <HtmlView
-          html={html}
+          html={leadingHtml}
           padding={needsPageMargin ? SPACING.md : 0}
           javaScriptEnabled
           injectedJavaScript={REPORT_HEIGHT_SCRIPT}
@@ -76,7 +78,7 @@ const BodyCard = ({html, title, moduleKey}) => {
           scrollEnabled={false}
         />
       </View>
-      {contentHeight > MAX_HEIGHT && (
+      {(contentHeight > MAX_HEIGHT || leadingHtml.length < html.length) && (
         <Button
           variant="secondary"
           icon="expand-outline"

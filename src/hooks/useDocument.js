@@ -1,3 +1,4 @@
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
 import {isAccessRefused} from '../api/ApiError';
 import {useGetDocumentQuery} from '../api/approvalsApi';
@@ -7,15 +8,20 @@ import {useServices} from './useServices';
 export const useDocument = documentId => {
   const {documentCache} = useServices();
   const {currentData, ...query} = useGetDocumentQuery(documentId);
-  const isLoaded = currentData !== undefined;
   const cachedDocument = useMemo(
-    () => (isLoaded ? null : documentCache.readDocument(documentId)),
-    [isLoaded, documentCache, documentId],
+    () => documentCache.readDocument(documentId) ?? undefined,
+    [documentCache, documentId],
+  );
+  // A response that equals the cached document keeps its identity, so nothing renders again.
+  const document = useMemo(
+    () =>
+      currentData
+        ? copyWithStructuralSharing(cachedDocument, currentData)
+        : cachedDocument,
+    [cachedDocument, currentData],
   );
   return {
     ...query,
-    currentData: isAccessRefused(query.error)
-      ? undefined
-      : (currentData ?? cachedDocument ?? undefined),
+    currentData: isAccessRefused(query.error) ? undefined : document,
   };
 };

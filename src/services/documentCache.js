@@ -88,11 +88,10 @@ export const createDocumentCache = storage => {
 
     writeDocument: document =>
       updateIndex(index => {
+        const bodyByteCount = estimateByteCount(document.bodyHtml);
         const byteCount =
-          estimateByteCount(document.bodyHtml) +
-          estimateByteCount(document.bodyText ?? '');
-        const isCacheable =
-          estimateByteCount(document.bodyHtml) <= MAX_CACHED_BODY_BYTES;
+          bodyByteCount + estimateByteCount(document.bodyText ?? '');
+        const isCacheable = bodyByteCount <= MAX_CACHED_BODY_BYTES;
         writeSummary(index, toSummary(document));
         if (isCacheable) {
           storage.write(`document/${document.id}`, document);

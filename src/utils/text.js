@@ -16,6 +16,10 @@ export const countCodePoints = text => [...text].length;
 export const estimateByteCount = text =>
   text.length + 2 * text.replace(ASCII_RUN, '').length;
 
+/** Whether `text` is over `maxByteCount`. A character takes at most three bytes, so short text is not scanned. */
+export const exceedsByteCount = (text, maxByteCount) =>
+  3 * text.length > maxByteCount && estimateByteCount(text) > maxByteCount;
+
 /** The ASCII digits of typed or pasted text, such as "123 456" or full-width digits. */
 export const extractDigits = text => text.normalize('NFKC').replace(/\D/g, '');
 

@@ -198,6 +198,30 @@ describe('a response of the wrong shape', () => {
     expect(await screen.findByText(INVALID_RESPONSE_TITLE)).toBeOnTheScreen();
   });
 
+  it('does not count an HTML page as a deleted draft', async () => {
+    addFault('DELETE /approvals', PROXY_PAGE);
+    await app.launchSignedIn();
+    await app.openLink('dojang://approval/advising-guide');
+
+    await tap('Delete');
+    await tap('Delete');
+
+    expect(await screen.findByText(INVALID_RESPONSE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('does not save an HTML page as an attachment', async () => {
+    addFault('GET /attachments', PROXY_PAGE);
+    await app.launchSignedIn();
+    await openDocument();
+
+    await tapLabel(/^Three quotes compared/);
+
+    expect(
+      await screen.findByText(new RegExp(INVALID_RESPONSE_TITLE)),
+    ).toBeOnTheScreen();
+    expect(app.platform.fileSystem.openedFiles).toEqual([]);
+  });
+
   it('keeps the session when a refresh is an HTML page', async () => {
     await app.storeSession();
     app.server.expireAccessTokens();

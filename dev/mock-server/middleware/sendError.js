@@ -26,6 +26,10 @@ const toHttpError = error => {
 };
 
 const sendError = (error, request, response, next) => {
+  // The client cancelled the request, so nobody reads a response.
+  if (request.socket.destroyed) {
+    return;
+  }
   if (response.headersSent) {
     next(error);
     return;
