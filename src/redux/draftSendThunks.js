@@ -53,48 +53,6 @@ const examineConflict = (draft, content, error) => async dispatch => {
   throw Object.assign(error, {isConflict: true});
 };
 
-/** Sends the content of `draft`, a snapshot, and repeats the request once for a failure that the app can repair. */
-const deliverDraft =
-  (draft, action, canRepeat = true) =>
-  async (dispatch, getState, {apiClient}) => {
-    const attachmentIds = await Promise.all(
-      draft.attachments.map(({key}) =>
-        dispatch(uploadDraftAttachment(draft.id, key)),
-      ),
-    );
-    const {clientDraftId, savedDocument} = requireDraft(getState(), draft.id);
-    const content = toRequestContent(draft, attachmentIds);
-    try {
-      return await postDraft(apiClient, {
-        action,
-        clientDraftId,
-        id: savedDocument?.id,
-        contentVersion: savedDocument?.contentVersion ?? undefined,
-        ...content,
-      });
-    } catch (error) {
-      if (error.code === 'attachment_expired') {
-        const ids = error.attachmentIds ?? attachmentIds;
-        dispatch(attachmentsExpired({draftId: draft.id, ids}));
-      } else if (
-        error.status === 409 ||
-        (error.status === 404 && savedDocument)
-      ) {
-        const document = await dispatch(examineConflict(draft, content, error));
-        if (document.status !== 'draft' || action === 'save') {
-          return document;
-        }
-        dispatch(linkDraft(draft.id, document));
-      } else {
-        throw error;
-      }
-      if (!canRepeat) {
-        throw error;
-      }
-      return dispatch(deliverDraft(draft, action, false));
-    }
-  };
-
 /** Points a draft that stays on the phone at the `document` that the server made of it. */
 const linkDraft = (draftId, {id, status, contentVersion}) =>
   draftUpdated({
@@ -105,12 +63,61 @@ const linkDraft = (draftId, {id, status, contentVersion}) =>
         : {conflict: {code: 'already_submitted', documentId: id}},
   });
 
+/** Sends the content of `draft`, a snapshot, and repeats the request once for a failure that the app can repair. */
+const deliverDraft =
+  (draft, action, canRepeat = true) =>
+  async (dispatch, getState, {apiClient, flushState}) => {
+    const attachmentIds = await Promise.all(
+      draft.attachments.map(({key}) =>
+        dispatch(uploadDraftAttachment(draft.id, key)),
+      ),
+    );
+    // The clientDraftId is stored first, so that a retry after a relaunch reuses it.
+    await flushState();
+    const {clientDraftId, savedDocument} = requireDraft(getState(), draft.id);
+    const content = toRequestContent(draft, attachmentIds);
+    const repeatOrThrow = error => {
+      if (!canRepeat) {
+        throw error;
+      }
+      return dispatch(deliverDraft(draft, action, false));
+    };
+    try {
+      const document = await postDraft(apiClient, {
+        action,
+        clientDraftId,
+        id: savedDocument?.id,
+        contentVersion: savedDocument?.contentVersion ?? undefined,
+        ...content,
+      });
+      dispatch(applyOwnChange(document));
+      return document;
+    } catch (error) {
+      if (error.code === 'attachment_expired') {
+        const ids = error.attachmentIds ?? attachmentIds;
+        dispatch(attachmentsExpired({draftId: draft.id, ids}));
+        return repeatOrThrow(error);
+      }
+      const isConflict =
+        error.status === 409 || (error.status === 404 && savedDocument);
+      if (!isConflict) {
+        throw error;
+      }
+      const document = await dispatch(examineConflict(draft, content, error));
+      if (action === 'submit' && document.status === 'draft') {
+        // An earlier save of this content advanced the contentVersion.
+        dispatch(linkDraft(draft.id, document));
+        return repeatOrThrow(error);
+      }
+      return document;
+    }
+  };
+
 /** Removes the local `draft` that became `document`, unless it was edited during the request. */
 const completeSend =
   (draft, action, document) => async (dispatch, getState) => {
     const {id: draftId, ownerKey, approvers, revision} = draft;
     const isUnedited = requireDraft(getState(), draftId).revision === revision;
-    dispatch(applyOwnChange(document));
     dispatch(boxList.refreshAll());
     dispatch(lineUsed({ownerKey, approvers}));
     if (isUnedited) {
@@ -127,36 +134,32 @@ const completeSend =
  * document. After any rejection the draft is still on the phone, and calling again is safe. It
  * rejects with `cancelled` while another call for the same draft is running.
  */
-export const sendDraft =
-  (draftId, action) =>
-  async (dispatch, getState, {flushState}) => {
-    const draft = requireDraft(getState(), draftId);
-    if (selectSend(getState(), draftId).isRunning) {
-      throw new ApiError('cancelled');
+export const sendDraft = (draftId, action) => async (dispatch, getState) => {
+  const draft = requireDraft(getState(), draftId);
+  if (selectSend(getState(), draftId).isRunning) {
+    throw new ApiError('cancelled');
+  }
+  const problems = findDraftProblems(getState(), draft);
+  if (problems.length > 0) {
+    throw new ApiError('validation_failed', {problems});
+  }
+  dispatch(sendChanged({draftId, action, isRunning: true}));
+  try {
+    dispatch(draftUpdated({draftId, changes: {isKept: true}}));
+    const document = await dispatch(deliverDraft(draft, action));
+    await dispatch(completeSend(draft, action, document));
+    return document;
+  } catch (error) {
+    if (selectDraft(getState(), draftId)) {
+      // A conflict is reported through the draft, where it outlasts a relaunch.
+      const isReported = error.code === 'cancelled' || error.isConflict;
+      dispatch(
+        sendChanged({draftId, action, error: isReported ? null : {...error}}),
+      );
     }
-    const problems = findDraftProblems(getState(), draft);
-    if (problems.length > 0) {
-      throw new ApiError('validation_failed', {problems});
+    if (error.code === 'validation_failed') {
+      dispatch(invalidateTemplates());
     }
-    dispatch(sendChanged({draftId, action, isRunning: true}));
-    try {
-      // The clientDraftId is stored first, so that a retry after a relaunch reuses it.
-      dispatch(draftUpdated({draftId, changes: {isKept: true}}));
-      await flushState();
-      const document = await dispatch(deliverDraft(draft, action));
-      await dispatch(completeSend(draft, action, document));
-      return document;
-    } catch (error) {
-      if (selectDraft(getState(), draftId)) {
-        // A conflict is reported through the draft, where it outlasts a relaunch.
-        const isReported = error.code === 'cancelled' || error.isConflict;
-        dispatch(
-          sendChanged({draftId, action, error: isReported ? null : {...error}}),
-        );
-      }
-      if (error.code === 'validation_failed') {
-        dispatch(invalidateTemplates());
-      }
-      throw error;
-    }
-  };
+    throw error;
+  }
+};

@@ -73,7 +73,11 @@ module.exports = {
     await capture('form');
     await phone.tap(t('draft.attachments.addLabel'));
     await capture('attachment-sources');
-    server.addFault({route: 'POST /attachments', status: 500});
+    server.addFault({
+      route: 'POST /attachments',
+      status: 500,
+      code: 'server_error',
+    });
     server.addFault({route: 'POST /attachments', delayMs: 2500});
     await attachFiles(phone, [
       {name: 'appointment.pdf', sizeBytes: 186000},
@@ -114,7 +118,12 @@ module.exports = {
   },
 
   listError: async ({phone, server, capture}) => {
-    server.addFault({route: 'GET /templates', status: 500, count: Infinity});
+    server.addFault({
+      route: 'GET /templates',
+      status: 500,
+      code: 'server_error',
+      count: Infinity,
+    });
     await phone.signIn(DRAFTER_ID);
     await phone.tap(phone.t('approval.newDraft'));
     await phone.waitForText(phone.t('errors.server_error.title'));

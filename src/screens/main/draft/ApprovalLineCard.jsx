@@ -59,7 +59,7 @@ const ApprovalLineCard = ({ref, control, draftId}) => {
         )
       }>
       {approvers.map((member, index) => (
-        <ApproverRow key={index} member={member} order={index + 1} />
+        <ApproverRow key={index} member={member} stepNumber={index + 1} />
       ))}
       {!hasApprovers && (
         <Button

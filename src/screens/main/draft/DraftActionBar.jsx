@@ -4,6 +4,7 @@ import BottomBar from '../../../components/BottomBar';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import {selectIsOnline} from '../../../redux/connectionSlice';
+import {selectHasDraftWriteFailed} from '../../../redux/draftActivitySlice';
 import RetryNotice from './RetryNotice';
 import {useDraftErrorText} from './useDraftErrorText';
 import WriteFailureNotice from './WriteFailureNotice';
@@ -20,7 +21,9 @@ const DraftActionBar = ({
   const {t} = useTranslation();
   const describeError = useDraftErrorText();
   const isOnline = useSelector(selectIsOnline);
-  const hintKey = blocker || (!isOnline && 'offline');
+  const hasWriteFailed = useSelector(selectHasDraftWriteFailed);
+  const offlineHintKey = hasWriteFailed ? 'offlineUnstored' : 'offline';
+  const hintKey = blocker || (!isOnline && offlineHintKey);
 
   const getButtonState = buttonAction => ({
     isLoading: isRunning && action === buttonAction,

@@ -26,7 +26,9 @@ const DraftAttachmentRow = ({draftId, attachment, isSending}) => {
   const describeError = useDraftErrorText();
   const {key, id, name, sizeBytes} = attachment;
   const upload = useSelector(state => selectUpload(state, key));
-  const errorText = upload?.error && describeError(upload.error).title;
+  const errorText =
+    upload?.error &&
+    joinParts(t('draft.attachments.failed'), describeError(upload.error).title);
   useAnnouncement(errorText);
 
   const rowProps = {leading: <FileTile name={name} />, title: name};

@@ -12,7 +12,8 @@ import {countCodePoints, normalizeText} from '../../../utils/text';
 import TemplateField from './TemplateField';
 
 const COUNTER_THRESHOLD = MAX_TITLE_LENGTH - 20;
-const MIN_WIDTH_FOR_TWO_DATES = 375;
+// A Korean date is wider than an English one.
+const MIN_WIDTHS_FOR_TWO_DATES = {en: 375, ko: 430};
 
 const formatTitleCounter = title => {
   const length = countCodePoints(normalizeText(title));
@@ -21,9 +22,10 @@ const formatTitleCounter = title => {
 
 /** The title, the template's fields, the body and the urgent switch. Adjacent dates share a row when they fit. */
 const DraftFieldsCard = ({control, fields, createAnchorRef}) => {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
-  const canShareRow = width / fontScale >= MIN_WIDTH_FOR_TWO_DATES;
+  const canShareRow =
+    width / fontScale >= MIN_WIDTHS_FOR_TWO_DATES[i18n.language];
   const isDate = index => fields[index]?.type === 'date';
 
   const renderCell = (name, input, isHalf) => (

@@ -15,7 +15,7 @@ const SubmitSheet = ({values: {title, approvers}, onConfirm, onClose}) => {
       onConfirm={onConfirm}
       onClose={onClose}>
       {approvers.map((member, index) => (
-        <ApproverRow key={member.id} member={member} order={index + 1} />
+        <ApproverRow key={member.id} member={member} stepNumber={index + 1} />
       ))}
     </ConfirmSheet>
   );

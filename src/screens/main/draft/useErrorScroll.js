@@ -1,5 +1,6 @@
 import {useCallback, useRef, useState} from 'react';
 import {useReducedMotion} from '../../../hooks/useReducedMotion';
+import {SPACING} from '../../../theme/tokens';
 
 /** Refs for a ScrollView, its content and its inputs, and `scrollToFirst(names)` for the topmost of the named inputs. */
 export const useErrorScroll = () => {
@@ -14,7 +15,10 @@ export const useErrorScroll = () => {
       anchors.get(name)?.measureLayout(contentRef.current, (x, y) => {
         if (y < minimumY) {
           minimumY = y;
-          scrollRef.current?.scrollTo({y, animated: !isMotionReduced});
+          scrollRef.current?.scrollTo({
+            y: Math.max(0, y - SPACING.sm),
+            animated: !isMotionReduced,
+          });
         }
       });
     }
