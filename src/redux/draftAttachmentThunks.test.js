@@ -6,7 +6,7 @@ import {
   RECEIPT,
 } from '../../tests/support/drafting';
 import {setUpDraftStore} from '../../tests/support/setUpDraftStore';
-import {MAX_ATTACHMENT_BYTES} from '../config/limits';
+import {MAX_ATTACHMENT_BYTES, REQUEST_TIMEOUT_MS} from '../config/limits';
 import {selectUpload} from './draftActivitySlice';
 import {
   cancelUpload,
@@ -87,6 +87,24 @@ it('uploads a failed file again on submission', async () => {
   await waitFor(() =>
     expect(store.select(selectUpload, getFirstKey()).error).toBeDefined(),
   );
+
+  const document = await store.dispatch(sendDraft(draftId, 'submit'));
+
+  expect(document.attachments).toHaveLength(1);
+});
+
+it('does not time out a slow upload that is still moving', async () => {
+  const {httpAdapter, clock} = app.platform;
+  app.platform.httpAdapter = async config => {
+    for (const loaded of config.onUploadProgress ? [1, 2, 3] : []) {
+      clock.advance(REQUEST_TIMEOUT_MS / 2);
+      await new Promise(resolve => clock.startTimer(resolve, 0));
+      config.onUploadProgress({loaded, total: 3});
+    }
+    return httpAdapter(config);
+  };
+  await store.relaunch();
+  await store.attach(draftId, [RECEIPT]);
 
   const document = await store.dispatch(sendDraft(draftId, 'submit'));
 

@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import {waitForRequestCount} from '../../tests/support/approvalSteps';
 import {listDocumentsOf, RECEIPT} from '../../tests/support/drafting';
 import {setUpDraftStore} from '../../tests/support/setUpDraftStore';
@@ -11,6 +12,7 @@ import {
   resolveConflict,
 } from './draftThunks';
 import {selectRecentLines} from './localDraftsSlice';
+import {receivePushMessage} from './pushThunks';
 
 const {app, store} = setUpDraftStore();
 const ROUTE = 'POST /approvals$';
@@ -60,6 +62,20 @@ it('remembers a line once, however often it is used', async () => {
   expect(store.select(selectRecentLines)).toMatchObject([
     [{id: 'taemin.oh'}, {id: 'jiwoo.kim'}],
   ]);
+});
+
+it('raises no notice for a push message that overtakes the response', async () => {
+  const draftId = await store.writeDraft();
+  const releaseResponse = app.holdResponses(ROUTE);
+  const submitting = submit(draftId);
+  await waitFor(() => expect(listDocuments()).toHaveLength(1));
+  const [{id}] = listDocumentsOf(app.server);
+
+  const needsNotice = store.dispatch(receivePushMessage('approval', id));
+  releaseResponse();
+  await submitting;
+
+  expect(await needsNotice).toBe(false);
 });
 
 describe('after a lost response', () => {

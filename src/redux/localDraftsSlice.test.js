@@ -5,8 +5,9 @@ import {
   readStores,
 } from '../../tests/support/readStores';
 import {setUpDraftStore} from '../../tests/support/setUpDraftStore';
+import {selectHasDraftWriteFailed} from './draftActivitySlice';
 import {sendDraft} from './draftSendThunks';
-import {applyTemplate, createDraft} from './draftThunks';
+import {applyTemplate, createDraft, editDraft} from './draftThunks';
 import {selectRecentLines, selectStoredDraftCount} from './localDraftsSlice';
 import {changeLanguage, connectToServer, trustServer} from './serverThunks';
 import {changeServer, endSession, signOut} from './sessionThunks';
@@ -61,6 +62,19 @@ it('keeps the drafts after a launch at which the keychain rejected a read', asyn
   await store.relaunch();
 
   expect(store.listDrafts()).toMatchObject([{title: 'Posters'}]);
+});
+
+it('reports a body too large to store, and keeps the last stored version', async () => {
+  const draftId = await store.writeDraft();
+  await store.flush();
+
+  store.dispatch(editDraft(draftId, {bodyText: '가'.repeat(500000)}));
+  await store.flush();
+  const hasWriteFailed = store.select(selectHasDraftWriteFailed);
+  await store.relaunch();
+
+  expect(hasWriteFailed).toBe(true);
+  expect(store.listDrafts()).toMatchObject([{title: 'Posters', bodyText: ''}]);
 });
 
 it('shows a colleague neither the drafts nor the recent lines', async () => {

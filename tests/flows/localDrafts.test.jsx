@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {waitForTextToLeave} from '../support/approvalSteps';
+import {UPS_TITLE, waitForTextToLeave} from '../support/approvalSteps';
 import {attachFiles, DRAFTER_ID, openForm, RECEIPT} from '../support/drafting';
 import {setUpApp} from '../support/setUpApp';
 import {createPin, submitCredentials} from '../support/signInSteps';
@@ -74,6 +74,18 @@ it('shows a colleague who signs in none of the drafts', async () => {
 
   await screen.findByText('Business trip');
   expect(screen.queryByText(TITLE)).toBeNull();
+});
+
+it('shows a colleague who signs in none of the cached documents', async () => {
+  await app.launchSignedIn('jiwoo.kim');
+  await screen.findByText(UPS_TITLE);
+  await app.setAppState('background');
+  app.server.addFault({route: 'GET /approvals', status: 500, count: Infinity});
+
+  await expireSessionAndSignIn(DRAFTER_ID);
+
+  await screen.findByText('Retry');
+  expect(screen.queryByText(UPS_TITLE)).toBeNull();
 });
 
 it('can be written offline from the cached forms', async () => {
