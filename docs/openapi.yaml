@@ -344,7 +344,8 @@ paths:
       summary: Save or submit a draft
       description:
         'One `clientDraftId` makes one document: a second request with it replaces the
-        saved draft. Both actions require a title, every required field and an approver, and the
+        saved draft. A saved draft that is edited later arrives with its `id` and a new
+        `clientDraftId`, so remember each one that led to a document. Both actions require a title, every required field and an approver, and the
         drafter cannot be an approver. `save` leaves the status `draft`, which only the drafter
         can read. `submit` makes it `in_progress` and the first step current.'
       x-module: approval

@@ -19,7 +19,7 @@ const errorBodySchema = v.object({
 });
 
 /**
- * A failure that the UI can word by `code`. It never holds the request, so no
+ * A failure that the UI can describe by `code`. It never holds the request, so no
  * token or password travels with it.
  */
 export class ApiError extends Error {

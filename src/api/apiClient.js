@@ -8,7 +8,7 @@ import {createPinnedTransport} from './pinnedTransport';
  * - `schema`: the valibot schema that reads the response
  * - `isPublic`: sends no token and no Idempotency-Key
  * - `isBackground`: the user is not waiting, so `waitUntilIdle` ignores it
- * - `writeId`: identifies a write whose `data` is not JSON
+ * - `writeId`: identifies the content of a write, where `data` does not
  */
 export const createApiClient = ({
   platform,

@@ -35,7 +35,7 @@ const updateRows = (documentId, recipe) =>
     }
   });
 
-/** Brings the cache and the boxes' rows in line with `document`. */
+/** Writes `document` to the cache, and updates its rows in the boxes. */
 const storeDocument =
   document =>
   (dispatch, getState, {documentCache, tokenStore}) => {
@@ -55,7 +55,7 @@ const storeDocument =
   };
 
 /** Removes a deleted or refused document from the cache and the boxes. */
-export const forgetDocument =
+export const evictDocument =
   documentId =>
   (dispatch, getState, {documentCache}) => {
     documentCache.removeDocument(documentId);
@@ -84,7 +84,7 @@ export const fetchDocument =
       return document;
     } catch (error) {
       if (isAccessRefused(error)) {
-        dispatch(forgetDocument(documentId));
+        dispatch(evictDocument(documentId));
       }
       throw error;
     }
@@ -119,33 +119,9 @@ export const applyOwnChange = document => dispatch => {
   dispatch(ownChangeConfirmed(document.id));
 };
 
-/**
- * Sends `action` (approve, reject or withdraw) and resolves to the new document.
- * After a conflict it fetches the document again before it rejects. The caller
- * refreshes the boxes, once for any number of actions.
- */
-export const sendAction =
-  ({documentId, action, contentVersion, comment}) =>
-  async (dispatch, getState, {apiClient}) => {
-    try {
-      const document = await apiClient.request({
-        method: 'post',
-        path: buildPath`/approvals/${documentId}/${action}`,
-        data: {
-          contentVersion: contentVersion ?? undefined,
-          comment: comment || undefined,
-        },
-        schema: documentSchema,
-      });
-      dispatch(applyOwnChange(document));
-      return document;
-    } catch (error) {
-      if (error.status === 409 || isAccessRefused(error)) {
-        await dispatch(fetchDocument(documentId)).then(
-          document => dispatch(showDocument(document)),
-          () => dispatch(invalidateDocument(documentId)),
-        );
-      }
-      throw error;
-    }
-  };
+/** Fetches a document and shows it. After a failure its screen fetches it again and shows the error. */
+export const reloadDocument = documentId => dispatch =>
+  dispatch(fetchDocument(documentId)).then(
+    document => dispatch(showDocument(document)),
+    () => dispatch(invalidateDocument(documentId)),
+  );

@@ -75,6 +75,11 @@ export const injectPagedQuery = ({name, schema, createRequest}) => {
     endpoint,
     selectList,
 
+    setList: (argument, list) =>
+      baseApi.util.upsertQueryEntries([
+        {endpointName: name, arg: argument, value: list},
+      ]),
+
     /** Applies `recipe(list, argument)`, an Immer recipe, to every cached list. */
     updateAll: recipe => (dispatch, getState) =>
       listArguments(getState()).forEach(argument =>

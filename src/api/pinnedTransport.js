@@ -61,7 +61,7 @@ export const createPinnedTransport = ({platform, dispatch, getLanguage}) => {
         controller.abort();
       }, timeoutMs);
     let cancelTimer = startTimer();
-    // A transfer times out only when it stops moving.
+    // A transfer times out only when it reports no progress.
     const reportProgress = ({loaded, total}) => {
       if (!isSettled) {
         cancelTimer();

@@ -21,6 +21,7 @@ const createTransport = httpAdapter => {
 it('refuses a response that was redirected to another origin', async () => {
   const {transport} = createTransport(async () => ({
     status: 200,
+    headers: {},
     data: {},
     request: {responseURL: 'https://other.example/login'},
   }));
@@ -33,6 +34,7 @@ it('refuses a response that was redirected to another origin', async () => {
 it('asks for no cookies and no caching', async () => {
   const {transport} = createTransport(async config => ({
     status: 200,
+    headers: {},
     data: config,
   }));
 
@@ -61,7 +63,7 @@ it('does not time out a transfer that keeps moving', async () => {
       await new Promise(resolve => setTimeout(resolve));
       config.onDownloadProgress({loaded, total: 3});
     }
-    return {status: 200, data: 'bytes'};
+    return {status: 200, headers: {}, data: 'bytes'};
   });
 
   expect(

@@ -5,8 +5,10 @@ const TONES = ['info', 'success', 'warning', 'danger'];
 
 const selectTone = name =>
   TONES[
-    [...name].reduce((sum, character) => sum + character.codePointAt(0), 0) %
-      TONES.length
+    [...name].reduce(
+      (hash, character) => (hash * 31 + character.codePointAt(0)) % 997,
+      0,
+    ) % TONES.length
   ];
 
 const Avatar = ({name, size = 40}) => (

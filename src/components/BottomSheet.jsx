@@ -12,6 +12,9 @@ import {selectIsAppActive, selectIsLocked} from '../redux/lockSlice';
 import {ANIMATION_DURATION_MS, RADIUS, SPACING} from '../theme/tokens';
 import {createThemedStyles} from '../theme/useTheme';
 
+// onModalHide comes before iOS has dismissed the native modal, and until then it presents no other.
+const NATIVE_DISMISSAL_DELAY_MS = 100;
+
 /**
  * A sheet that is open while it is mounted; `onClose` asks the owner to unmount it.
  * A native modal stays above the lock and above a screen that a link opens, so it
@@ -22,6 +25,7 @@ const BottomSheet = ({
   footer,
   isBusy,
   isAboveLock,
+  onCloseStart,
   onClose,
   children,
 }) => {
@@ -43,16 +47,19 @@ const BottomSheet = ({
     }
   }, [isHidden, isVisible, onClose]);
 
-  const dismiss = afterClose => {
+  const dismissSheet = afterClose => {
     if (!isBusy && isVisible) {
       afterCloseRef.current = afterClose;
+      onCloseStart?.();
       setIsVisible(false);
     }
   };
 
   const finishClosing = () => {
     onClose();
-    afterCloseRef.current?.();
+    if (afterCloseRef.current) {
+      setTimeout(afterCloseRef.current, NATIVE_DISMISSAL_DELAY_MS);
+    }
   };
 
   if (isHidden) {
@@ -62,13 +69,13 @@ const BottomSheet = ({
     <Modal
       isVisible={isVisible}
       onModalHide={finishClosing}
-      onBackButtonPress={() => dismiss()}
+      onBackButtonPress={() => dismissSheet()}
       customBackdrop={
         <Pressable
           aria-hidden
           role="button"
           aria-label={t('common.close')}
-          onPress={() => dismiss()}
+          onPress={() => dismissSheet()}
           style={styles.backdrop}
         />
       }
@@ -86,12 +93,13 @@ const BottomSheet = ({
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, {paddingTop: top + SPACING.sm}]}>
-        <SheetDismissContext value={dismiss}>
+        <SheetDismissContext value={dismissSheet}>
           <View
-            onAccessibilityEscape={() => dismiss()}
+            onAccessibilityEscape={() => dismissSheet()}
             style={[
               styles.sheet,
               !isAppActive && styles.concealed,
+              !isVisible && styles.closing,
               {paddingBottom: Math.max(bottomInset + SPACING.xs, SPACING.lg)},
             ]}>
             <View style={styles.handle} />
@@ -128,6 +136,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   concealed: {opacity: 0},
+  closing: {pointerEvents: 'none'},
   handle: {
     alignSelf: 'center',
     width: 36,

@@ -5,8 +5,18 @@ import Icon from './Icon';
 import ListRow from './ListRow';
 
 const OptionList = ({options, value, onSelect}) => {
-  const dismiss = useSheetDismiss();
+  const dismissSheet = useSheetDismiss();
   const isMenu = value === undefined;
+
+  const selectOption = optionValue => {
+    if (isMenu) {
+      dismissSheet(() => onSelect(optionValue));
+    } else {
+      onSelect(optionValue);
+      dismissSheet();
+    }
+  };
+
   return (
     <View>
       {options.map(option => (
@@ -24,7 +34,7 @@ const OptionList = ({options, value, onSelect}) => {
           trailing={
             option.value === value && <Icon name="checkmark" size={22} />
           }
-          onPress={() => dismiss(() => onSelect(option.value))}
+          onPress={() => selectOption(option.value)}
           style={styles.option}
         />
       ))}

@@ -3,6 +3,7 @@ import {SPACING} from '../theme/tokens';
 import ErrorState from './ErrorState';
 import NextPageStatus from './NextPageStatus';
 import PullToRefresh from './PullToRefresh';
+import RefreshFailure from './RefreshFailure';
 import Skeleton from './Skeleton';
 
 const getItemId = item => item.id;
@@ -29,22 +30,25 @@ const PagedList = ({
   );
 
   return (
-    <FlatList
-      data={items}
-      keyExtractor={getItemId}
-      ListEmptyComponent={list ? emptyState : pendingState}
-      ListFooterComponent={
-        hasNextPage ? <NextPageStatus task={nextPageTask} /> : null
-      }
-      refreshControl={<PullToRefresh onRefresh={restart} />}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1.5}
-      windowSize={7}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.content, contentContainerStyle]}
-      {...listProps}
-    />
+    <>
+      <RefreshFailure error={list ? error : undefined} onRetry={retry} />
+      <FlatList
+        data={items}
+        keyExtractor={getItemId}
+        ListEmptyComponent={list ? emptyState : pendingState}
+        ListFooterComponent={
+          hasNextPage ? <NextPageStatus task={nextPageTask} /> : null
+        }
+        refreshControl={<PullToRefresh onRefresh={restart} />}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1.5}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.content, contentContainerStyle]}
+        {...listProps}
+      />
+    </>
   );
 };
 

@@ -1,4 +1,5 @@
 import ErrorState from './ErrorState';
+import RefreshFailure from './RefreshFailure';
 import ScrollContent from './ScrollContent';
 import Skeleton from './Skeleton';
 
@@ -7,17 +8,23 @@ const QueryContent = ({
   query: {currentData, error, isFetching, refetch},
   children,
 }) => {
-  if (currentData !== undefined) {
-    return children(currentData);
+  const settledError = isFetching ? undefined : error;
+  if (currentData === undefined) {
+    return (
+      <ScrollContent>
+        {settledError ? (
+          <ErrorState error={settledError} onRetry={refetch} />
+        ) : (
+          <Skeleton />
+        )}
+      </ScrollContent>
+    );
   }
   return (
-    <ScrollContent>
-      {error && !isFetching ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <Skeleton />
-      )}
-    </ScrollContent>
+    <>
+      <RefreshFailure error={settledError} onRetry={refetch} />
+      {children(currentData)}
+    </>
   );
 };
 

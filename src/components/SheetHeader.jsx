@@ -9,7 +9,7 @@ import Typography from './Typography';
 
 const SheetHeader = ({icon, tone, title, subtitle, hasCloseButton = true}) => {
   const {t} = useTranslation();
-  const dismiss = useSheetDismiss();
+  const dismissSheet = useSheetDismiss();
   return (
     <Row gap="md">
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -34,7 +34,7 @@ const SheetHeader = ({icon, tone, title, subtitle, hasCloseButton = true}) => {
         <IconButton
           icon="close"
           label={t('common.close')}
-          onPress={dismiss}
+          onPress={dismissSheet}
           style={styles.close}
         />
       )}

@@ -1,11 +1,15 @@
-import {useEffect} from 'react';
+import {createContext, useContext, useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
-/** Has a screen reader speak `text` whenever it changes. */
+/** True for the screens that the lock covers. */
+export const UnderLockContext = createContext(false);
+
+/** Has a screen reader speak `text` whenever it changes. Under the lock it waits for the unlock. */
 export const useAnnouncement = text => {
+  const spokenText = useContext(UnderLockContext) ? null : text;
   useEffect(() => {
-    if (text) {
-      AccessibilityInfo.announceForAccessibility(text);
+    if (spokenText) {
+      AccessibilityInfo.announceForAccessibility(spokenText);
     }
-  }, [text]);
+  }, [spokenText]);
 };

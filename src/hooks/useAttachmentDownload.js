@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useStore} from 'react-redux';
 import {ApiError} from '../api/ApiError';
 import {downloadAttachment} from '../api/attachmentsApi';
-import {selectIsLocked} from '../redux/lockSlice';
+import {selectIsInUse} from '../redux/lockSlice';
 import {useAsyncTask} from './useAsyncTask';
 import {useServices} from './useServices';
 
@@ -30,7 +30,7 @@ export const useAttachmentDownload = attachment => {
         ),
     });
     // The viewer would open above the lock.
-    if (!signal.aborted && !selectIsLocked(store.getState())) {
+    if (!signal.aborted && selectIsInUse(store.getState())) {
       await services.platform.fileSystem
         .openFile(path, attachment.mimeType)
         .catch(() => {

@@ -1,13 +1,14 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {boxList} from '../api/approvalsApi';
+import {readCachedBox} from '../api/cachedDocuments';
 import {selectIsOnline} from '../redux/connectionSlice';
 import {matchesSearch} from '../utils/approvalRules';
 import {usePagedList} from './usePagedList';
 import {useServices} from './useServices';
 
 const readCachedList = (documentCache, box, query) => {
-  const cachedList = documentCache.readBox(box);
+  const cachedList = readCachedBox(documentCache, box);
   if (!query || !cachedList) {
     return cachedList;
   }

@@ -27,10 +27,10 @@ export const usePushMessages = () => {
   );
 
   const handleMessage = useEffectEvent(async (type, id) => {
-    const deservesNotice = await dispatch(receivePushMessage(type, id));
+    const shouldShowNotice = await dispatch(receivePushMessage(type, id));
     // The open document shows its own change.
     if (
-      deservesNotice &&
+      shouldShowNotice &&
       navigation.getCurrentRoute()?.params?.documentId !== id
     ) {
       showNotice(t(`common.notices.${type}`), t('common.notices.open'), () =>

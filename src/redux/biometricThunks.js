@@ -1,3 +1,4 @@
+import {readClock} from '../utils/lockTimeout';
 import {
   biometricsChanged,
   promptClosed,
@@ -55,13 +56,17 @@ export const applyBiometricPolicy = () => async (dispatch, getState) => {
 /** Shows the system prompt, and resolves to whether it verified the user. */
 export const verifyBiometrics =
   promptText =>
-  async (dispatch, getState, {platform}) => {
+  async (dispatch, getState, {platform, pinLock}) => {
     if (selectLock(getState()).isPromptOpen) {
       return false;
     }
     dispatch(promptOpened());
     const outcome = await platform.biometrics.authenticate(promptText);
-    dispatch(promptClosed(outcome));
+    dispatch(promptClosed({outcome, time: readClock(platform.clock)}));
+    if (outcome === 'success') {
+      // After a failed write the next correct PIN resets the count.
+      pinLock.resetFailedAttempts().catch(() => {});
+    }
     if (outcome === 'invalidated') {
       // After a failed write the next prompt reports the invalidated key again.
       await dispatch(disableBiometrics()).catch(() => {});

@@ -1,6 +1,6 @@
 import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {certificateRejected, responseReceived} from '../api/apiActions';
-import {serverForgotten} from './serverProfileSlice';
+import {serverRemoved} from './serverProfileSlice';
 import {signedOut} from './sessionSlice';
 
 const connectionSlice = createSlice({
@@ -12,7 +12,7 @@ const connectionSlice = createSlice({
     builder
       .addCase(certificateRejected, () => 'untrusted')
       .addMatcher(
-        isAnyOf(responseReceived, serverForgotten, signedOut),
+        isAnyOf(responseReceived, serverRemoved, signedOut),
         () => 'online',
       ),
   selectors: {

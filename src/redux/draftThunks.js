@@ -1,5 +1,5 @@
 import {ApiError} from '../api/ApiError';
-import {boxList, forgetDocument, invalidateDocument} from '../api/approvalsApi';
+import {boxList, evictDocument, invalidateDocument} from '../api/approvalsApi';
 import {deleteDraftDocument, postProposalRequest} from '../api/draftsApi';
 import {fetchTemplates, fetchTemplatesInLanguage} from '../api/templatesApi';
 import {LANGUAGE_SETTINGS} from '../i18n/languages';
@@ -133,7 +133,7 @@ export const deleteSavedDraft =
         throw error;
       }
     }
-    dispatch(forgetDocument(documentId));
+    dispatch(evictDocument(documentId));
     dispatch(boxList.refreshAll());
     const draft = findDraftOfDocument(getState(), documentId);
     if (draft) {

@@ -1,11 +1,14 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {sessionEnding, sessionRestored} from './sessionSlice';
 
+// How long the app may take to become active again after a biometric prompt.
+const PROMPT_RETURN_TIMEOUT_SEC = 2;
+
 const initialState = {
   isLocked: false,
   isAppActive: true,
   // The clock readings of when the app went to the background.
-  departure: null,
+  backgroundTime: null,
   biometricType: null,
   isBiometricEnabled: false,
   isBiometricInvalidated: false,
@@ -18,11 +21,11 @@ const lockSlice = createSlice({
   reducers: {
     appBackgrounded: (state, {payload}) => {
       state.isAppActive = false;
-      state.departure ??= payload;
+      state.backgroundTime ??= payload;
     },
     appActivated: (state, {payload: {shouldLock}}) => {
       state.isAppActive = true;
-      state.departure = null;
+      state.backgroundTime = null;
       state.isLocked ||= shouldLock;
     },
     identityVerified: state => {
@@ -35,12 +38,15 @@ const lockSlice = createSlice({
     promptOpened: state => {
       state.isPromptOpen = true;
     },
-    promptClosed: (state, {payload: outcome}) => {
+    promptClosed: (state, {payload: {outcome, time}}) => {
       state.isPromptOpen = false;
       state.isBiometricInvalidated = outcome === 'invalidated';
       if (outcome === 'success') {
-        // Some Android prompts send the app to the background, which must not lock it again.
-        state.departure = null;
+        // Some Android prompts send the app to the background. That time does not count as an absence.
+        state.backgroundTime &&= {
+          ...time,
+          minTimeoutSec: PROMPT_RETURN_TIMEOUT_SEC,
+        };
         state.isLocked = false;
       }
     },
@@ -59,6 +65,8 @@ const lockSlice = createSlice({
     selectLock: state => state,
     selectIsLocked: state => state.isLocked,
     selectIsAppActive: state => state.isAppActive,
+    /** In the foreground and unlocked. In the background the next lock is not yet decided. */
+    selectIsInUse: state => state.isAppActive && !state.isLocked,
   },
 });
 
@@ -70,6 +78,6 @@ export const {
   promptOpened,
   promptClosed,
 } = lockSlice.actions;
-export const {selectLock, selectIsLocked, selectIsAppActive} =
+export const {selectLock, selectIsLocked, selectIsAppActive, selectIsInUse} =
   lockSlice.selectors;
 export default lockSlice;

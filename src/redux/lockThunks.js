@@ -1,4 +1,4 @@
-import {hasLockTimeoutElapsed} from '../utils/lockTimeout';
+import {hasLockTimeoutElapsed, readClock} from '../utils/lockTimeout';
 import {loadBiometricStatus} from './biometricThunks';
 import {
   appActivated,
@@ -33,11 +33,8 @@ export const verifyPin =
 export const handleAppState =
   appState =>
   (dispatch, getState, {platform: {clock}, pinLock, flushState}) => {
-    const reading = {
-      wallTime: clock.now(),
-      monotonicTime: clock.monotonicNow(),
-    };
-    const {departure, isAppActive} = selectLock(getState());
+    const reading = readClock(clock);
+    const {backgroundTime, isAppActive} = selectLock(getState());
     if (appState === 'background') {
       dispatch(appBackgrounded(reading));
       flushState();
@@ -47,14 +44,14 @@ export const handleAppState =
       );
       const hasTimedOut =
         hasSession &&
-        departure !== null &&
+        backgroundTime !== null &&
         hasLockTimeoutElapsed(
-          departure,
+          backgroundTime,
           reading,
           selectPolicy(getState()).lockTimeoutSec,
         );
       if (hasTimedOut && !pinLock.hasPin()) {
-        // Whoever holds the phone now could otherwise choose the PIN.
+        // Otherwise another person could set the PIN of this session.
         dispatch(endSession('lockSetup'));
       }
       dispatch(refreshExpiredToken());

@@ -19,7 +19,7 @@ const notificationSlice = createSlice({
     openRequestHandled: state => {
       state.openRequest = null;
     },
-    ownChangeEchoed: (state, {payload}) => {
+    ownChangeEventReceived: (state, {payload}) => {
       delete state.ownChangeIds[payload];
     },
   },
@@ -39,7 +39,7 @@ const notificationSlice = createSlice({
   },
 });
 
-export const {openRequested, openRequestHandled, ownChangeEchoed} =
+export const {openRequested, openRequestHandled, ownChangeEventReceived} =
   notificationSlice.actions;
 export const {selectOpenRequest, selectIsOwnChange} =
   notificationSlice.selectors;

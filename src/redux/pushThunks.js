@@ -1,8 +1,10 @@
-import {boxList, invalidateDocument} from '../api/approvalsApi';
+import {boxList, fetchDocument, invalidateDocument} from '../api/approvalsApi';
 import {invalidateBoards} from '../api/boardApi';
 import {inboxList} from '../api/mailApi';
 import {RESYNC_MESSAGE_TYPE} from '../api/pollingPushChannel';
-import {ownChangeEchoed, selectIsOwnChange} from './notificationSlice';
+import {PAGE_SIZE} from '../config/limits';
+import {BOXES} from '../config/modules';
+import {ownChangeEventReceived, selectIsOwnChange} from './notificationSlice';
 import {selectIsModuleEnabled} from './serverProfileSlice';
 import {selectSessionStatus} from './sessionSlice';
 
@@ -11,8 +13,25 @@ const REFRESH_ACTIONS = {
   mail: inboxList.refreshAll,
   board: invalidateBoards,
 };
+const TYPES_WITH_NOTICE = ['approval', 'mail'];
 
-/** Refreshes what the message concerns, and resolves to whether it deserves a notice. */
+const hasRowAfterFirstPage = (state, documentId) =>
+  BOXES.some(box =>
+    boxList
+      .selectList(state, {box})
+      ?.items.slice(PAGE_SIZE)
+      .some(({id}) => id === documentId),
+  );
+
+const refreshDocument = documentId => (dispatch, getState) => {
+  dispatch(invalidateDocument(documentId));
+  // A refresh of a box reads only its first page.
+  if (hasRowAfterFirstPage(getState(), documentId)) {
+    dispatch(fetchDocument(documentId, {isBackground: true})).catch(() => {});
+  }
+};
+
+/** Refreshes what the message concerns, and resolves to whether to show a notice. */
 export const receivePushMessage =
   (type, id) =>
   async (dispatch, getState, {apiClient}) => {
@@ -21,19 +40,18 @@ export const receivePushMessage =
     if (selectSessionStatus(getState()) !== 'signedIn') {
       return false;
     }
+    if (type === 'approval' && selectIsOwnChange(getState(), id)) {
+      dispatch(ownChangeEventReceived(id));
+      return false;
+    }
     const moduleKeys = Object.keys(REFRESH_ACTIONS).filter(
       key =>
         [key, RESYNC_MESSAGE_TYPE].includes(type) &&
         selectIsModuleEnabled(getState(), key),
     );
     moduleKeys.forEach(key => dispatch(REFRESH_ACTIONS[key]()));
-    if (type !== 'approval') {
-      return type === 'mail' && moduleKeys.length > 0;
+    if (type === 'approval') {
+      dispatch(refreshDocument(id));
     }
-    if (selectIsOwnChange(getState(), id)) {
-      dispatch(ownChangeEchoed(id));
-      return false;
-    }
-    dispatch(invalidateDocument(id));
-    return moduleKeys.length > 0;
+    return TYPES_WITH_NOTICE.includes(type) && moduleKeys.length > 0;
   };

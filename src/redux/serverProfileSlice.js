@@ -16,7 +16,7 @@ const serverProfileSlice = createSlice({
         Object.assign(state.profile, payload);
       }
     },
-    serverForgotten: state => {
+    serverRemoved: state => {
       state.profile = null;
     },
     languageSelected: (state, {payload}) => {
@@ -38,7 +38,7 @@ const serverProfileSlice = createSlice({
 export const {
   serverTrusted,
   profileRefreshed,
-  serverForgotten,
+  serverRemoved,
   languageSelected,
 } = serverProfileSlice.actions;
 export const {

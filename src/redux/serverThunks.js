@@ -50,7 +50,7 @@ export const refreshProfile = () => async (dispatch, getState, services) => {
   }
 };
 
-/** The server words the organization's and the member's names, so both are read again. */
+/** The server localizes the organization's and the member's names, so both are read again. */
 export const changeLanguage =
   languageSetting =>
   (dispatch, getState, {apiClient}) => {

@@ -6,7 +6,7 @@ import {
 } from '../api/authApi';
 import {baseApi} from '../api/baseApi';
 import {loadBiometricStatus} from './biometricThunks';
-import {selectProfile, serverForgotten} from './serverProfileSlice';
+import {selectProfile, serverRemoved} from './serverProfileSlice';
 import {refreshProfile} from './serverThunks';
 import {
   selectSessionStatus,
@@ -57,9 +57,9 @@ export const verifyTwoFactorCode =
       startSession(await postTwoFactorCode(apiClient, {challengeId, code})),
     );
 
-/** Wipes the session, runs `wipeMore`, and only then lets Sign-in show. */
+/** Wipes the session, runs `runAdditionalWipe`, and only then lets Sign-in show. */
 const closeSession =
-  (reason, wipeMore) =>
+  (reason, runAdditionalWipe) =>
   async (dispatch, getState, {apiClient, tokenStore, wipeSession}) => {
     if (selectSessionStatus(getState()) === 'ending') {
       return;
@@ -72,7 +72,7 @@ const closeSession =
       revokeSession(apiClient, session).catch(() => {});
     }
     await wipeSession();
-    await wipeMore?.();
+    await runAdditionalWipe?.();
     dispatch(baseApi.util.resetApiState());
     dispatch(sessionEnded(reason));
   };
@@ -85,7 +85,7 @@ export const changeServer =
   (dispatch, getState, {flushState}) =>
     dispatch(
       closeSession(null, () => {
-        dispatch(serverForgotten());
+        dispatch(serverRemoved());
         return flushState();
       }),
     );

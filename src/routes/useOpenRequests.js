@@ -2,7 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {ROUTES} from '../config/routes';
-import {selectIsLocked} from '../redux/lockSlice';
+import {selectIsInUse} from '../redux/lockSlice';
 import {
   openRequestHandled,
   selectOpenRequest,
@@ -18,7 +18,7 @@ export const useOpenRequests = () => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const request = useSelector(state =>
-    selectIsLocked(state) ? null : selectOpenRequest(state),
+    selectIsInUse(state) ? selectOpenRequest(state) : null,
   );
 
   useEffect(() => {

@@ -21,11 +21,15 @@ export const toSummary = ({
 /**
  * The offline copy of the boxes and their documents. Each document has its own
  * keys, `summary/<id>` and `document/<id>`. `index` lists them from least to most
- * recently used as `{id, byteCount, summaryStamp, documentStamp}`.
+ * recently used as `{id, byteCount, summaryVersion, documentVersion}`.
  */
 export const createDocumentCache = storage => {
   const readIndex = () =>
-    new Map(readArray(storage.read('index')).map(entry => [entry.id, entry]));
+    new Map(
+      readArray(storage.read('index'))
+        .filter(entry => entry?.id)
+        .map(entry => [entry.id, entry]),
+    );
   const readBoxIds = box => readArray(storage.read(`box/${box}`)?.ids);
 
   const removeEntry = (index, id) => {
@@ -45,16 +49,19 @@ export const createDocumentCache = storage => {
   };
 
   // The template's name changes with the language, while updatedAt does not.
-  const createStamp = ({updatedAt, templateName}) =>
+  const createVersionKey = ({updatedAt, templateName}) =>
     `${updatedAt} ${templateName}`;
 
   const writeSummary = (index, summary) => {
     const entry = {id: summary.id, byteCount: 0, ...index.get(summary.id)};
-    if (entry.summaryStamp !== createStamp(summary)) {
+    if (entry.summaryVersion !== createVersionKey(summary)) {
       storage.write(`summary/${summary.id}`, summary);
     }
     index.delete(summary.id);
-    index.set(summary.id, {...entry, summaryStamp: createStamp(summary)});
+    index.set(summary.id, {
+      ...entry,
+      summaryVersion: createVersionKey(summary),
+    });
   };
 
   return {
@@ -81,10 +88,7 @@ export const createDocumentCache = storage => {
       );
     },
 
-    readDocument: id => {
-      const document = storage.read(`document/${id}`);
-      return document?.id === id ? document : null;
-    },
+    readDocument: id => storage.read(`document/${id}`),
 
     writeDocument: document =>
       updateIndex(index => {
@@ -100,7 +104,7 @@ export const createDocumentCache = storage => {
         }
         Object.assign(index.get(document.id), {
           byteCount: isCacheable ? byteCount : 0,
-          documentStamp: createStamp(document),
+          documentVersion: createVersionKey(document),
         });
       }),
 
@@ -109,7 +113,7 @@ export const createDocumentCache = storage => {
       const index = readIndex();
       return summaries.filter(
         summary =>
-          index.get(summary.id)?.documentStamp !== createStamp(summary),
+          index.get(summary.id)?.documentVersion !== createVersionKey(summary),
       );
     },
 

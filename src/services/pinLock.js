@@ -73,6 +73,8 @@ export const createPinLock = ({secureStore, crypto, biometrics}) => {
         return isCorrect;
       }),
 
+    resetFailedAttempts: () => enqueue(() => updateRecord({failedAttempts: 0})),
+
     enableBiometrics: async () => {
       await biometrics.enable(createRandomId(crypto));
       await updateRecord({isBiometricEnabled: true});

@@ -25,6 +25,24 @@ export const listStepsAfterApproval = (document, memberId) => {
   return waitingSteps.filter(step => step.order === nextOrder);
 };
 
+const serializeContent = ({title, fieldValues, bodyHtml, attachments}) =>
+  JSON.stringify([title, fieldValues, bodyHtml, attachments]);
+
+/**
+ * Whether `current` has other content than `previous`. Without a contentVersion it compares
+ * the content itself, and takes any change of a summary, which has none, for an edit.
+ */
+export const wasEdited = (previous, current) => {
+  if (current.contentVersion) {
+    return current.contentVersion !== previous.contentVersion;
+  }
+  const isSummary = current.bodyHtml === undefined;
+  return (
+    current.updatedAt !== previous.updatedAt &&
+    (isSummary || serializeContent(current) !== serializeContent(previous))
+  );
+};
+
 export const joinApproverNames = steps =>
   steps.map(step => step.approver.name).join(', ');
 

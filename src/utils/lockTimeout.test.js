@@ -1,6 +1,6 @@
 import {hasLockTimeoutElapsed} from './lockTimeout';
 
-const DEPARTURE = {wallTime: 1000000, monotonicTime: 0};
+const BACKGROUND_TIME = {wallTime: 1000000, monotonicTime: 0};
 
 it.each([
   ['just under the timeout', 299999, 299999, 300, false],
@@ -20,8 +20,8 @@ it.each([
   (description, wallMs, monotonicTime, lockTimeoutSec, expected) => {
     expect(
       hasLockTimeoutElapsed(
-        DEPARTURE,
-        {wallTime: DEPARTURE.wallTime + wallMs, monotonicTime},
+        BACKGROUND_TIME,
+        {wallTime: BACKGROUND_TIME.wallTime + wallMs, monotonicTime},
         lockTimeoutSec,
       ),
     ).toBe(expected);

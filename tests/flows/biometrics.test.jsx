@@ -1,7 +1,11 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {UPS_TITLE} from '../support/approvalSteps';
 import {setUpApp} from '../support/setUpApp';
-import {createPin, submitCredentials} from '../support/signInSteps';
+import {
+  createPin,
+  enterWrongPins,
+  submitCredentials,
+} from '../support/signInSteps';
 import {enterPin, tap} from '../support/user';
 
 const app = setUpApp();
@@ -135,4 +139,26 @@ describe('Settings', () => {
 
     expect(app.platform.biometrics.isPromptOpen()).toBe(false);
   });
+});
+
+it('locks after an absence that began while the prompt was finishing', async () => {
+  await launchWithBiometrics();
+  await app.setAppState('background');
+  await answerPrompt('success');
+
+  await app.advanceClock(301 * 1000);
+  await app.setAppState('active');
+
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+});
+
+it('resets the count of wrong PINs', async () => {
+  await launchWithBiometrics();
+  await enterWrongPins(4);
+  await answerPrompt('success');
+  await app.relaunch();
+
+  await enterWrongPins(1);
+
+  expect(screen.getByText('Wrong PIN. 4 attempts left.')).toBeOnTheScreen();
 });

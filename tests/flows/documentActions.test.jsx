@@ -7,7 +7,12 @@ import {
   waitForRequestCount,
 } from '../support/approvalSteps';
 import {setUpApp} from '../support/setUpApp';
-import {tap, typeInto} from '../support/user';
+import {
+  pullToRefresh,
+  tap,
+  typeInto,
+  waitForSheetToClose,
+} from '../support/user';
 
 const APPROVE_ROUTE = 'POST /approvals/ups/approve';
 
@@ -212,4 +217,48 @@ describe('the next document', () => {
 
     expect(await screen.findByText('All caught up')).toBeOnTheScreen();
   });
+});
+
+it('records a second step of the same member after the response to the first was lost', async () => {
+  app.server.updateSettings({eventsEnabled: false});
+  app.server.getDocument('ups').line[2].approverId = 'jiwoo.kim';
+  await openUpsDocument();
+  app.server.addFault({route: APPROVE_ROUTE, dropResponse: true});
+  await approve();
+  await screen.findByText('Server unreachable');
+  await tap('Close');
+  await waitForSheetToClose();
+  await pullToRefresh();
+  await screen.findByText('Approved · Jiwoo Kim');
+
+  await approve();
+  await screen.findByText('Next document (11)');
+
+  expect(app.server.getDocument('ups').status).toBe('approved');
+});
+
+it('closes the confirmation after an edit on a server without contentVersion', async () => {
+  app.server.addFault({
+    route: 'GET /approvals/',
+    count: Infinity,
+    rewriteBody: ({contentVersion, ...document}) => document,
+  });
+  await openUpsDocument();
+  await waitForRequestCount(app.server, 'GET /approvals/scanners', 1);
+  await tap('Approve');
+
+  app.server.editDocument('ups', {fieldValues: {amount: '84000000'}});
+
+  expect(await screen.findByText('This document was edited')).toBeOnTheScreen();
+});
+
+it('says already handled for a 409 with an unknown code', async () => {
+  await openUpsDocument();
+  app.server.addFault({route: APPROVE_ROUTE, status: 409, code: 'delegated'});
+
+  await approve();
+
+  expect(
+    await screen.findByText('This document was already handled'),
+  ).toBeOnTheScreen();
 });

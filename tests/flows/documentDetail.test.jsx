@@ -101,6 +101,7 @@ describe('body', () => {
     expect(
       screen.getByText(/Open it in the desktop groupware/),
     ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Approve')).toBeDisabled();
   });
 });
 

@@ -1,8 +1,14 @@
 import {act, screen} from '@testing-library/react-native';
-import {approve, openDocument, UPS_TITLE} from '../support/approvalSteps';
+import {AccessibilityInfo} from 'react-native';
+import {
+  approve,
+  openDocument,
+  UPS_TITLE,
+  waitForRequestCount,
+} from '../support/approvalSteps';
 import {setUpApp} from '../support/setUpApp';
 import {enterWrongPins} from '../support/signInSteps';
-import {enterPin, tap, typeInto} from '../support/user';
+import {enterPin, tap, typeInto, waitForSheetToClose} from '../support/user';
 
 const PAST_TIMEOUT_MS = 301 * 1000;
 
@@ -39,6 +45,19 @@ describe('timeout', () => {
       }),
     ).toBeNull();
     expect(screen.queryByText(UPS_TITLE)).toBeNull();
+  });
+
+  it('announces nothing from under the lock', async () => {
+    await waitForRequestCount(app.server, '/events', 2);
+    await app.leaveAndReturn(PAST_TIMEOUT_MS);
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    app.server.submitDocument({});
+    await screen.findByText('A document in your box was updated', {
+      includeHiddenElements: true,
+    });
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
 
   it('brings a sheet back with its typed comment', async () => {
@@ -152,6 +171,21 @@ describe('reauthentication', () => {
     await act(async () => app.platform.biometrics.answerPrompt('success'));
 
     expect(await screen.findByText('Next document (11)')).toBeOnTheScreen();
+  });
+
+  it('sends nothing when the sheet is closed before the prompt succeeds', async () => {
+    await app.launchSignedIn('jiwoo.kim', {hasBiometrics: true});
+    await act(async () => app.platform.biometrics.answerPrompt('cancelled'));
+    await openDocument();
+    await approve();
+
+    await tap('Close');
+    await act(async () => app.platform.biometrics.answerPrompt('success'));
+    await waitForSheetToClose();
+
+    expect(
+      app.platform.transportLog.filter(entry => entry.endsWith('/approve')),
+    ).toEqual([]);
   });
 
   it('asks before a rejection', async () => {

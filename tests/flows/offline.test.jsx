@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {
+  approve,
   openDocument,
   UPS_TITLE,
   waitForPrefetch,
@@ -102,4 +103,32 @@ it('opens a prefetched document without waiting for the server', async () => {
   await openDocument();
 
   expect(screen.getByText('8,400,000 KRW')).toBeOnTheScreen();
+});
+
+describe('while the box fails with a server error', () => {
+  beforeEach(async () => {
+    await app.terminate();
+    app.server.addFault({
+      route: 'GET /approvals$',
+      count: Infinity,
+      status: 502,
+      body: 'Bad gateway',
+    });
+    await app.launch();
+    await enterPin();
+  });
+
+  it('says that the cached box may be out of date', async () => {
+    expect(await screen.findByText(/^Couldn’t refresh/)).toBeOnTheScreen();
+  });
+
+  it('removes an approved row from the cached box', async () => {
+    await openDocument();
+    await approve();
+    await screen.findByText('Approved');
+
+    await tap('Back');
+
+    expect(await screen.findByText('Pending 11')).toBeOnTheScreen();
+  });
 });

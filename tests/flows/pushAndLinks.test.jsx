@@ -2,12 +2,14 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {
   approve,
   LEAVE_TITLE,
+  listRowTitles,
   openDocument,
   UPS_TITLE,
   waitForRequestCount,
+  waitForRowCount,
 } from '../support/approvalSteps';
 import {setUpApp} from '../support/setUpApp';
-import {enterPin, tap} from '../support/user';
+import {enterPin, scrollToEnd, tap} from '../support/user';
 
 const NOTICE = 'A document in your box was updated';
 
@@ -51,6 +53,19 @@ describe('push messages', () => {
     await waitForRequestCount(app.server, '/events', 3);
 
     expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+
+  it('update a row after the first page', async () => {
+    app.server.submitDocuments({count: 30, approverIds: ['haneul.seo']});
+    await app.launchSignedIn('haneul.seo');
+    await waitForRequestCount(app.server, '/events', 2);
+    await waitForRowCount(20);
+    await scrollToEnd();
+    await waitForRowCount(30);
+
+    app.server.editDocument('request-25', {title: 'Edited'});
+
+    await waitFor(() => expect(listRowTitles()[24]).toBe('Edited'));
   });
 
   it('are not polled in the background', async () => {

@@ -212,6 +212,11 @@ describe('damaged storage', () => {
   it.each([
     ['a damaged cache', damageCache],
     [
+      'a cached row of the wrong shape',
+      ({encryptedStore}) =>
+        encryptedStore.setItem('v1/summary/ups', '{"id":"ups"}'),
+    ],
+    [
       'a missing cache key',
       ({secureStore}) => secureStore.entries.delete('cacheKey'),
     ],

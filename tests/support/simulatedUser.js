@@ -1,5 +1,6 @@
 import {TEST_PASSWORD} from '../../dev/mock-server/testAccounts';
-import {boxList, sendAction} from '../../src/api/approvalsApi';
+import {boxList} from '../../src/api/approvalsApi';
+import {sendAction} from '../../src/api/documentActionsApi';
 import {pickAttachments} from '../../src/redux/draftAttachmentThunks';
 import {sendDraft} from '../../src/redux/draftSendThunks';
 import {createDraft, editDraft} from '../../src/redux/draftThunks';
@@ -137,10 +138,8 @@ export const createSimulatedUser = async ({server, platform}) => {
     submitDraft: index =>
       pickDraft(index).forEach(({id}) => startTask(sendDraft(id, 'submit'))),
     approve: index =>
-      pickPending(index).forEach(({id, contentVersion}) =>
-        startTask(
-          sendAction({documentId: id, action: 'approve', contentVersion}),
-        ),
+      pickPending(index).forEach(document =>
+        startTask(sendAction({document, action: 'approve'})),
       ),
     editOnDesktop: index =>
       pickPending(index).forEach(({id}) => server.editDocument(id, {})),

@@ -8,12 +8,15 @@ import ButtonRow from '../ButtonRow';
 /** Mail and Call in a sheet, each only when the member has a usable value for it. */
 const MemberActions = ({member}) => {
   const {t} = useTranslation();
-  const dismiss = useSheetDismiss();
+  const dismissSheet = useSheetDismiss();
   const openUrl = useExternalLink();
   const telUrl = buildTelUrl(member.phone);
   const mailtoUrl = buildMailtoUrl(member.email);
-  // The sheet closes first, because it would cover the toast of a link that fails.
-  const openAfterClose = url => dismiss(() => openUrl(url));
+  // The sheet closes, because it would cover the toast of a link that fails.
+  const openAndClose = url => {
+    openUrl(url);
+    dismissSheet();
+  };
 
   if (!telUrl && !mailtoUrl) {
     return null;
@@ -25,14 +28,14 @@ const MemberActions = ({member}) => {
           variant={telUrl ? 'secondary' : 'primary'}
           icon="mail"
           label={t('directory.card.mail')}
-          onPress={() => openAfterClose(mailtoUrl)}
+          onPress={() => openAndClose(mailtoUrl)}
         />
       )}
       {telUrl && (
         <Button
           icon="call"
           label={t('directory.card.call')}
-          onPress={() => openAfterClose(telUrl)}
+          onPress={() => openAndClose(telUrl)}
         />
       )}
     </ButtonRow>

@@ -20,6 +20,16 @@ const IdentityCheck = ({isOnHeader, isPinOnly, onVerified}) => {
   const [remainingAttempts, setRemainingAttempts] = useState(null);
   const hasPromptedRef = useRef(false);
 
+  // A result that arrives after the check was closed, by a conflict or by the lock, starts nothing.
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+  const reportVerified = () => isMountedRef.current && onVerified?.();
+
   const promptBiometrics = async () => {
     if (
       await dispatch(
@@ -29,7 +39,7 @@ const IdentityCheck = ({isOnHeader, isPinOnly, onVerified}) => {
         }),
       )
     ) {
-      onVerified?.();
+      reportVerified();
     }
   };
 
@@ -49,7 +59,7 @@ const IdentityCheck = ({isOnHeader, isPinOnly, onVerified}) => {
   const checkPin = async pin => {
     const result = await dispatch(verifyPin(pin));
     if (result.isCorrect) {
-      await onVerified?.();
+      reportVerified();
     } else {
       setRemainingAttempts(result.remainingAttempts);
     }

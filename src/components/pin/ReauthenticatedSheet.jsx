@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import BottomSheet from '../BottomSheet';
 import SheetHeader from '../SheetHeader';
@@ -9,6 +10,12 @@ import IdentityCheck from './IdentityCheck';
  */
 const ReauthenticatedSheet = ({onVerified, isPinOnly, ...sheetProps}) => {
   const {t} = useTranslation();
+  // The check of a PIN takes a moment, and closing the sheet meanwhile cancels what it was for.
+  const isCancelledRef = useRef(false);
+  const reportVerified = () => !isCancelledRef.current && onVerified();
+  const cancelCheck = () => {
+    isCancelledRef.current = true;
+  };
   const identityProps = onVerified && {
     header: (
       <SheetHeader
@@ -18,7 +25,10 @@ const ReauthenticatedSheet = ({onVerified, isPinOnly, ...sheetProps}) => {
       />
     ),
     footer: null,
-    children: <IdentityCheck isPinOnly={isPinOnly} onVerified={onVerified} />,
+    onCloseStart: cancelCheck,
+    children: (
+      <IdentityCheck isPinOnly={isPinOnly} onVerified={reportVerified} />
+    ),
   };
   return <BottomSheet {...sheetProps} {...identityProps} />;
 };

@@ -34,7 +34,7 @@ const SignInForm = () => {
       navigation.navigate(ROUTES.twoFactor, challenge);
     }
   });
-  const submit = handleSubmit(signInTask.run);
+  const submitForm = handleSubmit(signInTask.run);
 
   return (
     <>
@@ -66,7 +66,7 @@ const SignInForm = () => {
         autoCorrect={false}
         autoComplete="current-password"
         returnKeyType="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
         trailing={
           <IconButton
             icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
@@ -87,7 +87,7 @@ const SignInForm = () => {
             : 'auth.signIn.submit',
         )}
         isLoading={signInTask.isRunning}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );

@@ -44,7 +44,7 @@ const ActionSheet = ({
     }
   });
 
-  const confirm = opensNext =>
+  const confirmAction = opensNext =>
     form.handleSubmit(({comment}) => {
       setShouldOpenNext(opensNext);
       runVerified(() => sendTask.run(normalizeText(comment), opensNext));
@@ -65,7 +65,7 @@ const ActionSheet = ({
         label={isChosen && sendTask.error ? t('common.retry') : label}
         isLoading={isChosen && sendTask.isRunning}
         isDisabled={!isChosen && sendTask.isRunning}
-        onPress={() => confirm(opensNext)}
+        onPress={() => confirmAction(opensNext)}
       />
     );
   };

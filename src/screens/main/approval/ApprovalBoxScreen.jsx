@@ -41,7 +41,7 @@ const ApprovalBoxScreen = ({navigation}) => {
 
   useBackButton(
     useIsFocused() && (isSelecting || isSearching),
-    isSelecting ? selection.stop : () => setSearchText(null),
+    isSelecting ? selection.stopSelecting : () => setSearchText(null),
   );
 
   useLayoutEffect(() => {
@@ -56,7 +56,7 @@ const ApprovalBoxScreen = ({navigation}) => {
         isModal
         title={t('approval.batch.selected', {total: selection.summaries.size})}
         backLabel={t('approval.batch.stop')}
-        onBack={selection.stop}
+        onBack={selection.stopSelecting}
         action={
           <Button
             variant="onHeader"
@@ -89,7 +89,7 @@ const ApprovalBoxScreen = ({navigation}) => {
         box={box}
         query={query}
         selectedSummaries={isSelecting ? selection.summaries : null}
-        onToggle={selection.toggle}
+        onToggle={selection.toggleRow}
       />
       {isSelecting && <BatchApprovalBar selection={selection} />}
       {!isSelecting && !isSearching && (

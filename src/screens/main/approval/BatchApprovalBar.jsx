@@ -13,9 +13,9 @@ const BatchApprovalBar = ({selection}) => {
   // `{summaries, hasStarted}` while the sheet is open. Its rows stay as approved ones leave the box.
   const [batch, setBatch] = useState(null);
   const total = selection.summaries.size;
-  const wasEdited = selection.editedTitles.length > 0;
+  const hasEditedRows = selection.editedTitles.length > 0;
 
-  if (wasEdited && batch && !batch.hasStarted) {
+  if (hasEditedRows && batch && !batch.hasStarted) {
     setBatch(null);
   }
 
@@ -25,7 +25,7 @@ const BatchApprovalBar = ({selection}) => {
   };
 
   const closeSheet = () =>
-    batch.hasStarted ? selection.stop() : setBatch(null);
+    batch.hasStarted ? selection.stopSelecting() : setBatch(null);
 
   return (
     <BottomBar
@@ -34,7 +34,7 @@ const BatchApprovalBar = ({selection}) => {
           ? total === 0 && t('approval.batch.hint')
           : t('common.offline.actionsDisabled')
       }>
-      {wasEdited && (
+      {hasEditedRows && (
         <Notice
           tone="warning"
           message={t('approval.batch.edited', {

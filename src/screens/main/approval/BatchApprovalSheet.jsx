@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {isAccessRefused} from '../../../api/ApiError';
+import {isActionRefused} from '../../../api/documentActionsApi';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import ReauthenticatedSheet from '../../../components/pin/ReauthenticatedSheet';
@@ -13,8 +13,7 @@ import {useReauthentication} from '../../../hooks/useReauthentication';
 import {approveBatch} from '../../../redux/batchThunks';
 import BatchResultRow from './BatchResultRow';
 
-const isRetryable = error =>
-  Boolean(error) && error.status !== 409 && !isAccessRefused(error);
+const isRetryable = error => Boolean(error) && !isActionRefused(error);
 
 /** Confirms a batch, then shows the result of each document. */
 const BatchApprovalSheet = ({summaries, onStart, onClose}) => {

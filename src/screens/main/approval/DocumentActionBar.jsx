@@ -3,9 +3,11 @@ import {useSelector} from 'react-redux';
 import BottomBar from '../../../components/BottomBar';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
+import {MAX_BODY_BYTES} from '../../../config/limits';
 import {selectIsOnline} from '../../../redux/connectionSlice';
 import {canActOn, canWithdraw} from '../../../utils/approvalRules';
 import {canEditDraft, canRedraft} from '../../../utils/draftRules';
+import {exceedsByteCount} from '../../../utils/text';
 import RedraftBar from '../draft/RedraftBar';
 import SavedDraftBar from '../draft/SavedDraftBar';
 import NextDocumentBar from './NextDocumentBar';
@@ -24,8 +26,11 @@ const DocumentActionBar = ({
   const hint = !isOnline && t('common.offline.actionsDisabled');
 
   if (canActOn(document, memberId)) {
+    // The user approves what they read, and this body is not shown.
+    const isBodyRefused = exceedsByteCount(document.bodyHtml, MAX_BODY_BYTES);
     return (
-      <BottomBar hint={hint}>
+      <BottomBar
+        hint={hint || (isBodyRefused && t('approval.approve.onDesktop'))}>
         <ButtonRow>
           <Button
             variant="dangerOutline"
@@ -36,7 +41,7 @@ const DocumentActionBar = ({
           <Button
             icon="checkmark"
             label={t('approval.approve.action')}
-            isDisabled={!isOnline}
+            isDisabled={!isOnline || isBodyRefused}
             onPress={() => onSelectAction('approve')}
           />
         </ButtonRow>

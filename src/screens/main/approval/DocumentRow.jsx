@@ -31,16 +31,17 @@ const DocumentRow = ({summary, memberId, isSelected, onPress}) => {
     drafter.deptName,
     useRecentInstantText(summary.createdAt),
   );
-  const holderNames = canActOn(summary, memberId)
+  const currentApproverNames = canActOn(summary, memberId)
     ? ''
     : joinApproverNames(listCurrentSteps(summary));
-  const holderText =
-    holderNames && t('approval.withApprover', {names: holderNames});
+  const currentApproverText =
+    currentApproverNames &&
+    t('approval.withApprover', {names: currentApproverNames});
   const spokenParts = [
     title,
     urgent && t('approval.urgent'),
     status.label,
-    holderText,
+    currentApproverText,
     templateName,
     summaryText,
     byline,
@@ -92,9 +93,9 @@ const DocumentRow = ({summary, memberId, isSelected, onPress}) => {
         {summaryText ? (
           <Typography numberOfLines={1}>{summaryText}</Typography>
         ) : null}
-        {holderText ? (
+        {currentApproverText ? (
           <Typography variant="label" color="info" numberOfLines={1}>
-            {holderText}
+            {currentApproverText}
           </Typography>
         ) : null}
         <Row>

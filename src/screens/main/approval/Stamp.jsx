@@ -9,9 +9,9 @@ import {ANIMATION_DURATION_MS, RADIUS} from '../../../theme/tokens';
 import {useColors} from '../../../theme/useTheme';
 
 const STAMPS = {
-  drafted: {color: 'secondary', icon: 'create', isInked: true},
-  approved: {color: 'success', icon: 'checkmark', isInked: true},
-  rejected: {color: 'danger', icon: 'close', isInked: true},
+  drafted: {color: 'secondary', icon: 'create', isCompleted: true},
+  approved: {color: 'success', icon: 'checkmark', isCompleted: true},
+  rejected: {color: 'danger', icon: 'close', isCompleted: true},
   mine: {color: 'warning'},
   current: {color: 'warning'},
   waiting: {color: 'muted', icon: 'time-outline'},
@@ -27,21 +27,21 @@ const Stamp = ({kind}) => {
   const {t} = useTranslation();
   const isMotionReduced = useReducedMotion();
   const [initialKind] = useState(kind);
-  const {color, icon, isInked} = STAMPS[kind] ?? STAMPS.waiting;
+  const {color, icon, isCompleted} = STAMPS[kind] ?? STAMPS.waiting;
   const borderColor = useColors()[color];
   const label = t(`approval.steps.${kind}`, {defaultValue: ''});
-  const isNew = isInked && kind !== initialKind && !isMotionReduced;
+  const isNew = isCompleted && kind !== initialKind && !isMotionReduced;
 
   const mark =
     label && label.length <= MAX_LABEL_LENGTH ? (
       <Typography
-        variant={isInked ? 'label' : 'captionStrong'}
+        variant={isCompleted ? 'label' : 'captionStrong'}
         color={color}
         allowFontScaling={false}>
         {label}
       </Typography>
     ) : (
-      <Icon name={icon} size={isInked ? 22 : 18} color={color} />
+      <Icon name={icon} size={isCompleted ? 22 : 18} color={color} />
     );
 
   return (
@@ -53,10 +53,10 @@ const Stamp = ({kind}) => {
       <View
         style={[
           styles.ring,
-          isInked ? styles.inked : styles.dashed,
+          isCompleted ? styles.completed : styles.dashed,
           {borderColor},
         ]}>
-        {isInked ? (
+        {isCompleted ? (
           <View style={[styles.ring, styles.innerRing, {borderColor}]}>
             {mark}
           </View>
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.round,
   },
-  inked: {borderWidth: 2, transform: [{rotate: '-10deg'}]},
+  completed: {borderWidth: 2, transform: [{rotate: '-10deg'}]},
   innerRing: {width: STAMP_SIZE - 8, height: STAMP_SIZE - 8, borderWidth: 1},
   dashed: {borderWidth: 1, borderStyle: 'dashed'},
 });

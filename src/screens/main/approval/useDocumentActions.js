@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {isAccessRefused} from '../../../api/ApiError';
-import {boxList, sendAction} from '../../../api/approvalsApi';
-import {canActOn, canWithdraw} from '../../../utils/approvalRules';
+import {boxList} from '../../../api/approvalsApi';
+import {isActionRefused, sendAction} from '../../../api/documentActionsApi';
+import {canActOn, canWithdraw, wasEdited} from '../../../utils/approvalRules';
 
 /**
  * The confirmation that is open (`openAction`), the action that this device
@@ -15,7 +15,7 @@ export const useDocumentActions = (document, memberId) => {
   const [isSending, setIsSending] = useState(false);
   const [completedAction, setCompletedAction] = useState(null);
   const [conflict, setConflict] = useState(null);
-  const [{contentVersion, status}, setLastRead] = useState(document);
+  const [lastRead, setLastRead] = useState(document);
 
   const reportConflict = code => {
     setOpenAction(null);
@@ -26,10 +26,10 @@ export const useDocumentActions = (document, memberId) => {
     openAction === 'withdraw'
       ? canWithdraw(document, memberId)
       : canActOn(document, memberId);
-  if (document.contentVersion !== contentVersion) {
+  if (wasEdited(lastRead, document)) {
     setLastRead(document);
     // Drafters change a saved draft themselves.
-    if (status !== 'draft') {
+    if (lastRead.status !== 'draft') {
       reportConflict('document_changed');
     }
   } else if (openAction && !isSending && !isOpenActionAllowed) {
@@ -42,9 +42,8 @@ export const useDocumentActions = (document, memberId) => {
     try {
       await dispatch(
         sendAction({
-          documentId: document.id,
+          document,
           action: openAction,
-          contentVersion,
           comment,
         }),
       );
@@ -53,12 +52,10 @@ export const useDocumentActions = (document, memberId) => {
       dispatch(boxList.refreshAll());
       return true;
     } catch (error) {
-      if (error.status !== 409 && !isAccessRefused(error)) {
+      if (!isActionRefused(error)) {
         throw error;
       }
-      const conflictCode =
-        error.code === 'document_changed' ? error.code : 'already_processed';
-      reportConflict(error.status === 409 ? conflictCode : error.code);
+      reportConflict(error.code);
       dispatch(boxList.refreshAll());
       return false;
     } finally {

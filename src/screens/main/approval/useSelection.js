@@ -1,4 +1,5 @@
 import {useCallback, useState} from 'react';
+import {wasEdited} from '../../../utils/approvalRules';
 
 /**
  * The selected rows of `items`, each as it was when selected. `summaries` is null
@@ -11,8 +12,7 @@ export const useSelection = items => {
 
   if (summaries?.size > 0) {
     const selectedItems = items.filter(item => summaries.has(item.id));
-    const isUnchanged = item =>
-      item.contentVersion === summaries.get(item.id).contentVersion;
+    const isUnchanged = item => !wasEdited(summaries.get(item.id), item);
     const unchangedItems = selectedItems.filter(isUnchanged);
     if (unchangedItems.length < summaries.size) {
       setSummaries(
@@ -28,7 +28,7 @@ export const useSelection = items => {
     }
   }
 
-  const toggle = useCallback(
+  const toggleRow = useCallback(
     summary =>
       setSummaries(previous => {
         const next = new Map(previous);
@@ -45,11 +45,11 @@ export const useSelection = items => {
   return {
     summaries,
     editedTitles,
-    toggle,
+    toggleRow,
     clear: () => replaceSelection(new Map()),
     selectAll: () =>
       replaceSelection(new Map(items.map(item => [item.id, item]))),
-    stop: () => replaceSelection(null),
+    stopSelecting: () => replaceSelection(null),
     dismissEditedTitles: () => setEditedTitles([]),
   };
 };
