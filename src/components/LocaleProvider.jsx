@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {FormattersContext} from '../hooks/useFormatters';
 import {useServices} from '../hooks/useServices';
-import {selectIsAppActive} from '../redux/lockSlice';
+import {selectLock} from '../redux/lockSlice';
 import {selectLanguageSetting} from '../redux/serverProfileSlice';
 import {createFormatters} from '../utils/formatters';
 
@@ -11,9 +11,9 @@ import {createFormatters} from '../utils/formatters';
 const LocaleProvider = ({children}) => {
   const {i18n} = useTranslation();
   const {platform, getLanguage} = useServices();
-  // These subscriptions render again when the setting changes, or the device's locale may have.
+  // These subscriptions render again when the setting changes, and on each return to the foreground.
   useSelector(selectLanguageSetting);
-  useSelector(selectIsAppActive);
+  useSelector(selectLock);
 
   const language = getLanguage();
   const languageTag = platform.locale.getLanguageTag();

@@ -78,6 +78,15 @@ it('switches the app and the server’s text to Korean', async () => {
   ).toBeOnTheScreen();
 });
 
+it('follows a change of the phone’s language on the next return', async () => {
+  await app.launch();
+  app.platform.locale.getLanguageTag = () => 'ko-KR';
+
+  await app.leaveAndReturn();
+
+  expect(await screen.findByText('소속 기관에 연결하세요')).toBeOnTheScreen();
+});
+
 it('follows a Korean phone', async () => {
   app.usePhone({languageTag: 'ko-KR'});
 
