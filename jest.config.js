@@ -11,6 +11,8 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   testTimeout: 60000,
+  // Flow tests mostly wait for the mock server, and the default leaves one of two cores idle.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'app',

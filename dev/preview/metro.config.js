@@ -5,6 +5,7 @@ const PROJECT_ROOT = path.join(__dirname, '../..');
 
 // The preview differs from a phone build only in its renderer.
 module.exports = mergeConfig(getDefaultConfig(PROJECT_ROOT), {
+  watchFolders: [PROJECT_ROOT],
   resolver: {
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],

@@ -6,7 +6,7 @@ import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useFormatters} from '../hooks/useFormatters';
 import {usePlatform} from '../hooks/useServices';
 import {selectConnectionStatus} from '../redux/connectionSlice';
-import {SPACING} from '../theme/tokens';
+import {COMPACT_FONT_SCALE, SPACING} from '../theme/tokens';
 import {useColors} from '../theme/useTheme';
 import Button from './Button';
 import ChangeServerSheet from './ChangeServerSheet';
@@ -49,11 +49,19 @@ const ConnectionBanner = ({updatedAt}) => {
     <Row
       style={[styles.banner, {backgroundColor: colors[`${banner.tone}Tint`]}]}>
       <Icon name={banner.icon} size={18} color={banner.tone} />
-      <Typography variant="label" color={banner.tone} style={styles.title}>
+      <Typography
+        variant="label"
+        color={banner.tone}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.title}>
         {t(banner.titleKey)}
       </Typography>
       {status === 'offline' && updatedAt ? (
-        <Typography variant="secondary" color="warning">
+        <Typography
+          variant="secondary"
+          color="warning"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.time}>
           {t('common.offline.updatedAt', {time: formatUpdateTime(updatedAt)})}
         </Typography>
       ) : null}
@@ -75,5 +83,6 @@ export default ConnectionBanner;
 
 const styles = StyleSheet.create({
   banner: {flexWrap: 'wrap', rowGap: 0, paddingHorizontal: SPACING.lg},
+  time: {paddingVertical: SPACING.xs},
   title: {flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm + 1},
 });

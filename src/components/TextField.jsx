@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {TextInput} from 'react-native';
-import {SPACING, TEXT_VARIANTS} from '../theme/tokens';
+import {MAX_FONT_SCALE, SPACING, TEXT_VARIANTS} from '../theme/tokens';
 import {createThemedStyles, useColors} from '../theme/useTheme';
 import FieldFrame from './FieldFrame';
 
@@ -30,6 +30,7 @@ const TextField = ({
       {leading}
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.muted}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {

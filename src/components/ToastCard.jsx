@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
-import {RADIUS, SPACING} from '../theme/tokens';
+import {COMPACT_FONT_SCALE, RADIUS, SPACING} from '../theme/tokens';
 import {createThemedStyles} from '../theme/useTheme';
 import Button from './Button';
 import IconTile from './IconTile';
@@ -32,9 +32,17 @@ const ToastCard = ({
     <Row gap="md" aria-hidden={!isVisible} style={styles.card}>
       <IconTile isRound size={32} {...APPEARANCES[type]} />
       <View style={styles.text}>
-        <Typography variant="bodyStrong">{title}</Typography>
+        <Typography
+          variant="bodyStrong"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {title}
+        </Typography>
         {message ? (
-          <Typography variant="secondary" color="secondary" numberOfLines={2}>
+          <Typography
+            variant="secondary"
+            color="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {message}
           </Typography>
         ) : null}

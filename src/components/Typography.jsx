@@ -1,5 +1,5 @@
 import {StyleSheet, Text} from 'react-native';
-import {TEXT_VARIANTS} from '../theme/tokens';
+import {MAX_FONT_SCALE, TEXT_VARIANTS} from '../theme/tokens';
 import {useColors} from '../theme/useTheme';
 
 /** `variant` names a text style and `color` a theme color. */
@@ -12,6 +12,7 @@ const Typography = ({
 }) => (
   <Text
     lineBreakStrategyIOS="hangul-word"
+    maxFontSizeMultiplier={MAX_FONT_SCALE}
     style={[
       TEXT_VARIANTS[variant],
       {color: useColors()[color]},

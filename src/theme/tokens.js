@@ -5,6 +5,7 @@ export const BUTTON_HEIGHT = 52;
 export const TOUCH_TARGET = 44;
 export const ANIMATION_DURATION_MS = 200;
 
+export const MAX_FONT_SCALE = 2;
 /** Caps the text size of bars and stamps, which cannot grow or scroll. */
 export const COMPACT_FONT_SCALE = 1.3;
 

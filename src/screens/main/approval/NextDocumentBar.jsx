@@ -9,6 +9,7 @@ import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import Typography from '../../../components/Typography';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {COMPACT_FONT_SCALE} from '../../../theme/tokens';
 
 const OUTCOMES = {
   approve: {icon: 'checkmark-circle', color: 'success'},
@@ -34,6 +35,7 @@ const NextDocumentBar = ({completedAction, remainingCount, onOpenNext}) => {
             <Typography
               variant="bodyStrong"
               color={outcome.color}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={styles.outcome}>
               {outcomeText}
             </Typography>
