@@ -61,17 +61,13 @@ const refreshEvents = () => async (dispatch, getState) => {
   dispatch(baseApi.util.invalidateTags([ENDPOINT_NAME]));
 };
 
-/** Creates an event, or replaces `eventId`, and resolves to it. A failure also refreshes, since the server may have stored it. */
-export const saveEvent =
-  (eventId, content) =>
+/** Resolves to the stored event. A failure also refreshes, since the server may have stored it. */
+const writeEvent =
+  requestOptions =>
   async (dispatch, getState, {apiClient}) => {
     try {
       const event = await apiClient.request({
-        method: eventId ? 'put' : 'post',
-        path: eventId
-          ? buildPath`/calendar/events/${eventId}`
-          : '/calendar/events',
-        data: content,
+        ...requestOptions,
         schema: eventSchema,
       });
       dispatch(replaceCachedEvent(event.id, [event]));
@@ -80,6 +76,25 @@ export const saveEvent =
       dispatch(refreshEvents());
     }
   };
+
+/**
+ * Attempts with one `writeId` share an Idempotency-Key, so they create one event. After a
+ * lost response, the result is the event of the earlier attempt, which may lack `content`.
+ */
+export const createEvent = (writeId, content) =>
+  writeEvent({
+    method: 'post',
+    path: '/calendar/events',
+    data: content,
+    writeId,
+  });
+
+export const updateEvent = (eventId, content) =>
+  writeEvent({
+    method: 'put',
+    path: buildPath`/calendar/events/${eventId}`,
+    data: content,
+  });
 
 /** An event that was already deleted elsewhere counts as deleted. */
 export const deleteEvent =

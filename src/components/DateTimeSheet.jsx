@@ -1,6 +1,7 @@
 import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {useIsScreenCovered} from '../hooks/useIsScreenCovered';
 import {usePlatform} from '../hooks/useServices';
 import {selectIsLocked} from '../redux/lockSlice';
 import BottomSheet from './BottomSheet';
@@ -19,6 +20,7 @@ const DateTimeSheet = ({
   const {t} = useTranslation();
   const {DateTimePicker} = usePlatform();
   const isLocked = useSelector(selectIsLocked);
+  const isCovered = useIsScreenCovered();
   const [value, setValue] = useState(initialValue);
 
   // Android reopens its dialog, and resets the selection, whenever a callback changes.
@@ -33,8 +35,8 @@ const DateTimeSheet = ({
   }, []);
 
   if (DateTimePicker.isDialog) {
-    // The dialog would stay above the lock.
-    return isLocked ? null : (
+    // The dialog would stay above the lock, and above a screen that a link opens.
+    return isLocked || isCovered ? null : (
       <DateTimePicker
         mode={mode}
         value={value}

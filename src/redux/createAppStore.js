@@ -3,7 +3,7 @@ import {
   configureStore,
   createListenerMiddleware,
 } from '@reduxjs/toolkit';
-import {createTransform, persistReducer} from 'redux-persist';
+import {persistReducer} from 'redux-persist';
 import {sessionRejected} from '../api/apiActions';
 import {baseApi} from '../api/baseApi';
 import {PERSIST_KEYS} from '../services/deviceStorage';
@@ -12,9 +12,10 @@ import {createReportingStorage} from '../services/reportingStorage';
 import {createTransferQueue} from '../utils/createTransferQueue';
 import connectionSlice from './connectionSlice';
 import draftActivitySlice, {draftWriteFinished} from './draftActivitySlice';
+import {createDraftsTransform} from './draftsTransform';
 import {startCacheListeners} from './listeners/cacheListeners';
 import {startConnectionListeners} from './listeners/connectionListeners';
-import localDraftsSlice, {omitUnkeptDrafts} from './localDraftsSlice';
+import localDraftsSlice from './localDraftsSlice';
 import lockSlice from './lockSlice';
 import notificationSlice from './notificationSlice';
 import serverProfileSlice from './serverProfileSlice';
@@ -24,10 +25,6 @@ import {endSession} from './sessionThunks';
 // With a timeout, redux-persist would treat a slow read as empty state.
 const PERSIST_OPTIONS = {version: 1, keyPrefix: '', timeout: 0};
 
-const keptDraftsTransform = createTransform(omitUnkeptDrafts, null, {
-  whitelist: ['drafts'],
-});
-
 /** Thunks, endpoints and listeners get `services`, `draftFiles` and `uploadQueue` as their extra argument. */
 export const createAppStore = (services, {profileStorage, draftStorage}) => {
   const extraArgument = {
@@ -35,6 +32,14 @@ export const createAppStore = (services, {profileStorage, draftStorage}) => {
     draftFiles: createDraftFiles(services.platform),
     uploadQueue: createTransferQueue(),
   };
+  const draftsTransform = createDraftsTransform();
+  const reportDraftWrite = hasFailed =>
+    store.dispatch(
+      draftWriteFinished({
+        hasFailed,
+        oversizedIds: draftsTransform.getOversizedIds(),
+      }),
+    );
   const listeners = createListenerMiddleware({extra: extraArgument});
   const store = configureStore({
     reducer: combineReducers({
@@ -56,10 +61,8 @@ export const createAppStore = (services, {profileStorage, draftStorage}) => {
         {
           ...PERSIST_OPTIONS,
           key: PERSIST_KEYS.drafts,
-          storage: createReportingStorage(draftStorage, hasFailed =>
-            store.dispatch(draftWriteFinished(hasFailed)),
-          ),
-          transforms: [keptDraftsTransform],
+          storage: createReportingStorage(draftStorage, reportDraftWrite),
+          transforms: [draftsTransform.transform],
         },
         localDraftsSlice.reducer,
       ),

@@ -7,8 +7,13 @@ const IDLE = {};
  * What is in progress for local drafts. It is never persisted.
  * - `sends`, by draft id: `{action, isRunning?, error?, documentId?}`. `documentId` is set once the draft is removed
  * - `uploads`, by attachment key: `{percent?, error?}`. An entry with neither is queued
+ * - `lastWrite`: whether storage rejected the drafts, and which of them were too large to store
  */
-const initialState = {sends: {}, uploads: {}, hasWriteFailed: false};
+const initialState = {
+  sends: {},
+  uploads: {},
+  lastWrite: {hasFailed: false, oversizedIds: []},
+};
 
 const draftActivitySlice = createSlice({
   name: 'draftActivity',
@@ -23,24 +28,30 @@ const draftActivitySlice = createSlice({
     uploadEnded: (state, {payload: key}) => {
       delete state.uploads[key];
     },
-    draftWriteFinished: (state, {payload: hasFailed}) => {
-      state.hasWriteFailed = hasFailed;
+    draftWriteFinished: (state, {payload: lastWrite}) => {
+      state.lastWrite = lastWrite;
     },
   },
   extraReducers: builder =>
-    builder.addCase(sessionEnding, ({hasWriteFailed}) => ({
+    builder.addCase(sessionEnding, ({lastWrite}) => ({
       ...initialState,
-      hasWriteFailed,
+      lastWrite,
     })),
   selectors: {
     selectSend: (state, draftId) => state.sends[draftId] ?? IDLE,
     selectUpload: (state, key) => state.uploads[key],
-    selectHasDraftWriteFailed: state => state.hasWriteFailed,
+    selectHasDraftWriteFailed: state => state.lastWrite.hasFailed,
+    selectIsDraftOversized: (state, draftId) =>
+      state.lastWrite.oversizedIds.includes(draftId),
   },
 });
 
 export const {sendChanged, uploadChanged, uploadEnded, draftWriteFinished} =
   draftActivitySlice.actions;
-export const {selectSend, selectUpload, selectHasDraftWriteFailed} =
-  draftActivitySlice.selectors;
+export const {
+  selectSend,
+  selectUpload,
+  selectHasDraftWriteFailed,
+  selectIsDraftOversized,
+} = draftActivitySlice.selectors;
 export default draftActivitySlice;

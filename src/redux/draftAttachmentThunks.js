@@ -81,7 +81,7 @@ export const uploadDraftAttachment =
       return knownResult;
     }
     dispatch(uploadChanged({key}));
-    return uploadQueue.add(key, async signal => {
+    return uploadQueue.addTransfer(key, async signal => {
       try {
         const id = await dispatch(transferAttachment(draftId, key, signal));
         dispatch(uploadEnded(key));
@@ -104,7 +104,7 @@ export const startUpload = (draftId, key) => dispatch => {
 export const cancelUpload =
   key =>
   (dispatch, getState, {uploadQueue}) => {
-    uploadQueue.cancel(key);
+    uploadQueue.cancelTransfer(key);
     dispatch(uploadEnded(key));
   };
 
@@ -114,7 +114,7 @@ export const removeAttachment =
     dispatch(cancelUpload(key));
     dispatch(attachmentRemoved({draftId, key, time: clock.now()}));
     await flushState();
-    await draftFiles.remove(draftId, key);
+    await draftFiles.removeFile(draftId, key);
   };
 
 /** Resolves to the reason for which `file` was refused, a key of `draft.attachments.refusals`, or to null. */
@@ -131,13 +131,13 @@ const attachFile =
     }
     const key = createRandomId(crypto);
     try {
-      await draftFiles.keep(path, draftId, key);
+      await draftFiles.storeFile(path, draftId, key);
     } catch {
       return 'notStored';
     }
     // A sign-out can wipe the directory while the file is being moved.
     if (!selectIsDraftPresent(getState(), draftId)) {
-      await draftFiles.removeAll(draftId);
+      await draftFiles.removeDirectory(draftId);
       throw new ApiError('cancelled');
     }
     const attachment = {

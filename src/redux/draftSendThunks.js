@@ -18,6 +18,12 @@ import {
 } from './localDraftsSlice';
 import {selectMemberId} from './sessionSlice';
 
+const CONFLICT_CODES = [
+  'already_submitted',
+  'already_processed',
+  'document_changed',
+];
+
 /** The result of `validateDraft` for the signed-in member and the server's limits. */
 export const findDraftProblems = (state, draft) =>
   validateDraft(draft, {
@@ -26,7 +32,7 @@ export const findDraftProblems = (state, draft) =>
   });
 
 /**
- * Handles a 409 or 404. Resolves to the server's document when it already holds `content`, which
+ * Handles one of CONFLICT_CODES or a 404. Resolves to the server's document when it already holds `content`, which
  * means that only a response was lost. Otherwise it records the conflict and rejects with `error`.
  */
 const examineConflict = (draft, content, error) => async dispatch => {
@@ -99,7 +105,8 @@ const deliverDraft =
         return repeatOrThrow(error);
       }
       const isConflict =
-        error.status === 409 || (error.status === 404 && savedDocument);
+        CONFLICT_CODES.includes(error.code) ||
+        (error.status === 404 && savedDocument);
       if (!isConflict) {
         throw error;
       }
@@ -145,7 +152,7 @@ export const sendDraft = (draftId, action) => async (dispatch, getState) => {
   }
   dispatch(sendChanged({draftId, action, isRunning: true}));
   try {
-    dispatch(draftUpdated({draftId, changes: {isKept: true}}));
+    dispatch(draftUpdated({draftId, changes: {isPersistent: true}}));
     const document = await dispatch(deliverDraft(draft, action));
     await dispatch(completeSend(draft, action, document));
     return document;

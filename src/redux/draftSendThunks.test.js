@@ -2,6 +2,7 @@ import {waitFor} from '@testing-library/react-native';
 import {waitForRequestCount} from '../../tests/support/approvalSteps';
 import {listDocumentsOf, RECEIPT} from '../../tests/support/drafting';
 import {setUpDraftStore} from '../../tests/support/setUpDraftStore';
+import {selectSend} from './draftActivitySlice';
 import {uploadDraftAttachment} from './draftAttachmentThunks';
 import {sendDraft} from './draftSendThunks';
 import {
@@ -17,8 +18,8 @@ import {receivePushMessage} from './pushThunks';
 const {app, store} = setUpDraftStore();
 const ROUTE = 'POST /approvals$';
 
-const submit = draftId => store.dispatch(sendDraft(draftId, 'submit'));
-const save = draftId => store.dispatch(sendDraft(draftId, 'save'));
+const submitDraft = draftId => store.dispatch(sendDraft(draftId, 'submit'));
+const saveDraft = draftId => store.dispatch(sendDraft(draftId, 'save'));
 const setTitle = (draftId, title) =>
   store.dispatch(editDraft(draftId, {title}));
 const listDocuments = () =>
@@ -30,7 +31,7 @@ const loseResponse = async (send, draftId) => {
 };
 
 const reopenSavedDraft = async () => {
-  const document = await save(await store.writeDraft());
+  const document = await saveDraft(await store.writeDraft());
   return {document, draftId: store.dispatch(editSavedDraft(document))};
 };
 
@@ -38,7 +39,7 @@ it('removes the draft and its files once the server has it', async () => {
   const draftId = await store.writeDraft();
   await store.attach(draftId, [RECEIPT]);
 
-  await submit(draftId);
+  await submitDraft(draftId);
   await store.relaunch();
 
   expect(store.listDrafts()).toEqual([]);
@@ -48,7 +49,7 @@ it('removes the draft and its files once the server has it', async () => {
 it('sends no request for an invalid draft', async () => {
   const draftId = await store.writeDraft(' ');
 
-  await expect(submit(draftId)).rejects.toMatchObject({
+  await expect(submitDraft(draftId)).rejects.toMatchObject({
     problems: [{name: 'title', code: 'required'}],
   });
 
@@ -56,8 +57,8 @@ it('sends no request for an invalid draft', async () => {
 });
 
 it('remembers a line once, however often it is used', async () => {
-  await submit(await store.writeDraft());
-  await submit(await store.writeDraft());
+  await submitDraft(await store.writeDraft());
+  await submitDraft(await store.writeDraft());
 
   expect(store.select(selectRecentLines)).toMatchObject([
     [{id: 'taemin.oh'}, {id: 'jiwoo.kim'}],
@@ -67,7 +68,7 @@ it('remembers a line once, however often it is used', async () => {
 it('raises no notice for a push message that overtakes the response', async () => {
   const draftId = await store.writeDraft();
   const releaseResponse = app.holdResponses(ROUTE);
-  const submitting = submit(draftId);
+  const submitting = submitDraft(draftId);
   await waitFor(() => expect(listDocuments()).toHaveLength(1));
   const [{id}] = listDocumentsOf(app.server);
 
@@ -78,12 +79,22 @@ it('raises no notice for a push message that overtakes the response', async () =
   expect(await needsNotice).toBe(false);
 });
 
+it('reports a 409 with an unknown code as an error, not as a conflict', async () => {
+  const draftId = await store.writeDraft();
+  app.server.addFault({route: ROUTE, status: 409, code: 'budget_closed'});
+
+  await expect(submitDraft(draftId)).rejects.toMatchObject({status: 409});
+
+  expect(store.getDraft(draftId).conflict).toBeNull();
+  expect(store.select(selectSend, draftId).error.code).toBe('budget_closed');
+});
+
 describe('after a lost response', () => {
   it('completes with one document on a retry', async () => {
     const draftId = await store.writeDraft();
-    await loseResponse(submit, draftId);
+    await loseResponse(submitDraft, draftId);
 
-    await submit(draftId);
+    await submitDraft(draftId);
 
     expect(listDocuments()).toEqual(['Posters: in_progress']);
     expect(store.listDrafts()).toEqual([]);
@@ -92,10 +103,10 @@ describe('after a lost response', () => {
   it('completes with one document after a relaunch', async () => {
     const draftId = await store.writeDraft();
     await store.attach(draftId, [RECEIPT]);
-    await loseResponse(submit, draftId);
+    await loseResponse(submitDraft, draftId);
     await store.relaunch();
 
-    await submit(draftId);
+    await submitDraft(draftId);
 
     expect(listDocuments()).toEqual(['Posters: in_progress']);
     expect(store.listDrafts()).toEqual([]);
@@ -103,10 +114,10 @@ describe('after a lost response', () => {
 
   it('keeps a later edit on the phone', async () => {
     const draftId = await store.writeDraft();
-    await loseResponse(submit, draftId);
+    await loseResponse(submitDraft, draftId);
     setTitle(draftId, 'Banners');
 
-    await expect(submit(draftId)).rejects.toMatchObject({status: 409});
+    await expect(submitDraft(draftId)).rejects.toMatchObject({status: 409});
     await store.relaunch();
 
     expect(listDocuments()).toEqual(['Posters: in_progress']);
@@ -117,13 +128,13 @@ describe('after a lost response', () => {
 
   it('makes no second document when the saved copy was submitted meanwhile', async () => {
     const draftId = await store.writeDraft();
-    await loseResponse(save, draftId);
+    await loseResponse(saveDraft, draftId);
     const document = await store.fetchDocument(
       listDocumentsOf(app.server)[0].id,
     );
-    await submit(store.dispatch(editSavedDraft(document)));
+    await submitDraft(store.dispatch(editSavedDraft(document)));
 
-    await submit(draftId);
+    await submitDraft(draftId);
 
     expect(listDocuments()).toEqual(['Posters: in_progress']);
   });
@@ -131,9 +142,9 @@ describe('after a lost response', () => {
   it('submits a saved draft whose last save was not confirmed', async () => {
     const {draftId} = await reopenSavedDraft();
     setTitle(draftId, 'Banners');
-    await loseResponse(save, draftId);
+    await loseResponse(saveDraft, draftId);
 
-    await submit(draftId);
+    await submitDraft(draftId);
 
     expect(listDocuments()).toEqual(['Banners: in_progress']);
   });
@@ -142,13 +153,13 @@ describe('after a lost response', () => {
 it('keeps an edit made during a save, and sends it to the same document', async () => {
   const draftId = await store.writeDraft();
   const releaseResponse = app.holdResponses(ROUTE);
-  const saving = save(draftId);
+  const saving = saveDraft(draftId);
   await waitForRequestCount(app.server, ROUTE, 1);
   setTitle(draftId, 'Banners');
   releaseResponse();
   await saving;
 
-  await submit(draftId);
+  await submitDraft(draftId);
 
   expect(listDocuments()).toEqual(['Banners: in_progress']);
 });
@@ -165,11 +176,11 @@ describe('a saved draft', () => {
     const {document, draftId} = await reopenSavedDraft();
     setTitle(draftId, 'Banners');
     app.server.editDocument(document.id, {title: 'Flyers'});
-    await expect(save(draftId)).rejects.toMatchObject({status: 409});
+    await expect(saveDraft(draftId)).rejects.toMatchObject({status: 409});
     const documentsAfterConflict = listDocuments();
 
     store.dispatch(resolveConflict(draftId));
-    await save(draftId);
+    await saveDraft(draftId);
 
     expect(documentsAfterConflict).toEqual(['Flyers: draft']);
     expect(listDocuments()).toEqual(['Banners: draft']);
@@ -179,10 +190,10 @@ describe('a saved draft', () => {
     const {document, draftId} = await reopenSavedDraft();
     setTitle(draftId, 'Banners');
     app.server.getOrganization().documents.delete(document.id);
-    await expect(submit(draftId)).rejects.toMatchObject({status: 404});
+    await expect(submitDraft(draftId)).rejects.toMatchObject({status: 404});
 
     store.dispatch(resolveConflict(draftId));
-    await submit(draftId);
+    await submitDraft(draftId);
 
     expect(listDocuments()).toEqual(['Banners: in_progress']);
   });
@@ -207,7 +218,7 @@ describe('an expired attachment', () => {
   const redraftWithAttachment = async () => {
     const draftId = await store.writeDraft();
     await store.attach(draftId, [RECEIPT]);
-    const document = await submit(draftId);
+    const document = await submitDraft(draftId);
     return {
       attachmentId: document.attachments[0].id,
       draftId: store.dispatch(redraftDocument(document)),
@@ -221,7 +232,7 @@ describe('an expired attachment', () => {
     await store.dispatch(uploadDraftAttachment(draftId, key));
     app.server.expireUploads();
 
-    const document = await submit(draftId);
+    const document = await submitDraft(draftId);
 
     expect(readAttachedBytes(document)).toEqual(RECEIPT.bytes);
   });
@@ -231,7 +242,7 @@ describe('an expired attachment', () => {
     app.server.getOrganization().attachments.get(attachmentId).uploaderId =
       'jiho.choi';
 
-    const document = await submit(draftId);
+    const document = await submitDraft(draftId);
 
     expect(readAttachedBytes(document)).toEqual(RECEIPT.bytes);
   });
@@ -240,7 +251,9 @@ describe('an expired attachment', () => {
     const {attachmentId, draftId} = await redraftWithAttachment();
     app.server.getOrganization().attachments.delete(attachmentId);
 
-    await expect(submit(draftId)).rejects.toMatchObject({code: 'file_missing'});
+    await expect(submitDraft(draftId)).rejects.toMatchObject({
+      code: 'file_missing',
+    });
 
     expect(store.listDrafts()).toHaveLength(1);
   });

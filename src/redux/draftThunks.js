@@ -3,6 +3,7 @@ import {boxList, evictDocument, invalidateDocument} from '../api/approvalsApi';
 import {deleteDraftDocument, postProposalRequest} from '../api/draftsApi';
 import {fetchTemplates, fetchTemplatesInLanguage} from '../api/templatesApi';
 import {LANGUAGE_SETTINGS} from '../i18n/languages';
+import {hasDesktopOnlySteps, sanitizeLine} from '../utils/draftRules';
 import {createRandomId} from '../utils/random';
 import {
   hasUnknownOption,
@@ -19,6 +20,7 @@ import {
   selectOwnDrafts,
   selectOwnerKey,
 } from './localDraftsSlice';
+import {selectMemberId} from './sessionSlice';
 
 /** Opens a draft of `template` with its default line, and returns the draft's id. `content` overrides any default. */
 export const createDraft =
@@ -32,18 +34,22 @@ export const createDraft =
         ownerKey: selectOwnerKey(getState()),
         template,
         templateRevision: 0,
-        isKept: false,
+        isPersistent: false,
         revision: 0,
         updatedAt: clock.now(),
         savedDocument: null,
         conflict: null,
         rejection: null,
+        isLineSimplified: false,
         droppedValues: [],
         title: '',
         bodyText: '',
         fieldValues: {},
         urgent: false,
-        approvers: template.defaultApprovers,
+        approvers: sanitizeLine(
+          template.defaultApprovers,
+          selectMemberId(getState()),
+        ),
         attachments: [],
         ...content,
       }),
@@ -68,6 +74,7 @@ const copyDocument =
           fieldValues: document.fieldValues,
           urgent: document.urgent,
           approvers: document.line.map(step => step.approver),
+          isLineSimplified: hasDesktopOnlySteps(document.line),
           attachments: document.attachments.map(attachment => ({
             ...attachment,
             key: createRandomId(crypto),
@@ -116,7 +123,7 @@ export const discardDraft =
     dispatch(draftRemoved(draftId));
     // A termination must not leave a stored draft without its files.
     await flushState();
-    await draftFiles.removeAll(draftId);
+    await draftFiles.removeDirectory(draftId);
   };
 
 /** Deletes a saved draft on the server, together with its unsent edits. */

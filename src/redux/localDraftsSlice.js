@@ -13,11 +13,12 @@ const NO_LINES = [];
  * - `ownerKey`: the base URL and the member id
  * - `clientDraftId`: what makes the server create one document for any number of requests
  * - `template`: the version that `fieldValues` belong to. `templateRevision` counts its changes
- * - `isKept`: false until the first edit or request. Only kept drafts are stored and listed
+ * - `isPersistent`: false until the first edit or request. Only persistent drafts are stored and listed
  * - `revision`: counts edits, so that a request in progress can detect one
  * - `savedDocument`: `{id, contentVersion}` of the server's draft that it edits, or null
  * - `conflict`: `{code, documentId, contentVersion}` after a 409 or 404, or null
  * - `rejection`: `{approverName, comment}` of the document that it re-drafts, or null
+ * - `isLineSimplified`: the document that it copies had parallel steps or roles
  * - `droppedValues`: `[{label, value}]` that a changed template has no field for
  *
  * An attachment is `{key, name, sizeBytes, mimeType, id, sourceId}`. `id` is null until it is
@@ -25,9 +26,9 @@ const NO_LINES = [];
  */
 const initialState = {drafts: {}, recentLines: {}};
 
-export const omitUnkeptDrafts = drafts =>
+export const omitTransientDrafts = drafts =>
   Object.fromEntries(
-    Object.entries(drafts).filter(([, draft]) => draft.isKept),
+    Object.entries(drafts).filter(([, draft]) => draft.isPersistent),
   );
 
 /** A reducer for the draft `payload.draftId`. A late action for a removed draft does nothing. */
@@ -43,7 +44,7 @@ const updateDraft =
 const editDraft = recipe =>
   updateDraft((draft, payload) => {
     recipe(draft, payload);
-    draft.isKept = true;
+    draft.isPersistent = true;
     draft.revision += 1;
     draft.updatedAt = payload.time;
   });
@@ -97,12 +98,12 @@ const localDraftsSlice = createSlice({
     builder
       .addCase(signedOut, () => initialState)
       .addCase(sessionEnding, state => {
-        state.drafts = omitUnkeptDrafts(state.drafts);
+        state.drafts = omitTransientDrafts(state.drafts);
       }),
   selectors: {
     /** Counts the drafts of all members, because Sign out deletes them all. */
     selectStoredDraftCount: state =>
-      Object.keys(omitUnkeptDrafts(state.drafts)).length,
+      Object.keys(omitTransientDrafts(state.drafts)).length,
     selectIsDraftPresent: (state, draftId) => draftId in state.drafts,
   },
 });
@@ -119,12 +120,12 @@ export const selectDraft = (state, draftId) => {
   return draft?.ownerKey === selectOwnerKey(state) ? draft : undefined;
 };
 
-/** The signed-in member's kept drafts, the last edited first. */
+/** The signed-in member's persistent drafts, the last edited first. */
 export const selectOwnDrafts = createSelector(
   [state => state.localDrafts.drafts, selectOwnerKey],
   (drafts, ownerKey) =>
     Object.values(drafts)
-      .filter(draft => draft.isKept && draft.ownerKey === ownerKey)
+      .filter(draft => draft.isPersistent && draft.ownerKey === ownerKey)
       .sort((first, second) => second.updatedAt - first.updatedAt),
 );
 

@@ -5,7 +5,6 @@ import {
   readStores,
 } from '../../tests/support/readStores';
 import {setUpDraftStore} from '../../tests/support/setUpDraftStore';
-import {selectHasDraftWriteFailed} from './draftActivitySlice';
 import {sendDraft} from './draftSendThunks';
 import {applyTemplate, createDraft, editDraft} from './draftThunks';
 import {selectRecentLines, selectStoredDraftCount} from './localDraftsSlice';
@@ -53,6 +52,15 @@ it('does not keep a form that was opened and never edited', async () => {
   expect(store.getDraft(draftId)).toBeUndefined();
 });
 
+it('leaves the drafter out of a default line', async () => {
+  const template = await store.fetchTemplate('leave');
+  const defaultApprovers = [{id: DRAFTER_ID}, {id: 'taemin.oh'}];
+
+  const draftId = store.dispatch(createDraft({...template, defaultApprovers}));
+
+  expect(store.getDraft(draftId).approvers).toEqual([{id: 'taemin.oh'}]);
+});
+
 it('keeps the drafts after a launch at which the keychain rejected a read', async () => {
   await store.writeDraft();
   await store.flush();
@@ -64,17 +72,39 @@ it('keeps the drafts after a launch at which the keychain rejected a read', asyn
   expect(store.listDrafts()).toMatchObject([{title: 'Posters'}]);
 });
 
-it('reports a body too large to store, and keeps the last stored version', async () => {
-  const draftId = await store.writeDraft();
-  await store.flush();
+describe('beside a draft that is too large to store', () => {
+  let oversizedId;
+  beforeEach(async () => {
+    oversizedId = await store.writeDraft();
+    await store.flush();
+    store.dispatch(editDraft(oversizedId, {bodyText: '가'.repeat(500000)}));
+    await store.flush();
+  });
 
-  store.dispatch(editDraft(draftId, {bodyText: '가'.repeat(500000)}));
-  await store.flush();
-  const hasWriteFailed = store.select(selectHasDraftWriteFailed);
-  await store.relaunch();
+  it('keeps the last version that fitted', async () => {
+    await store.relaunch();
 
-  expect(hasWriteFailed).toBe(true);
-  expect(store.listDrafts()).toMatchObject([{title: 'Posters', bodyText: ''}]);
+    expect(store.listDrafts()).toMatchObject([
+      {title: 'Posters', bodyText: ''},
+    ]);
+  });
+
+  it('keeps that version when the first edit after a relaunch is too large', async () => {
+    await store.relaunch();
+    store.dispatch(editDraft(oversizedId, {bodyText: 'a'.repeat(1500000)}));
+
+    await store.relaunch();
+
+    expect(store.getDraft(oversizedId)).toMatchObject({bodyText: ''});
+  });
+
+  it('stores another draft', async () => {
+    const draftId = await store.writeDraft('Banners');
+
+    await store.relaunch();
+
+    expect(store.getDraft(draftId)).toMatchObject({title: 'Banners'});
+  });
 });
 
 it('shows a colleague neither the drafts nor the recent lines', async () => {

@@ -4,12 +4,12 @@ export const createDraftFiles = ({fileSystem}) => {
   const getPath = (draftId, key) => `${getDirectory(draftId)}/${key}`;
   return {
     getPath,
-    keep: (sourcePath, draftId, key) =>
+    storeFile: (sourcePath, draftId, key) =>
       fileSystem.keepDraftFile(sourcePath, getPath(draftId, key)),
     // A file that cannot be deleted now is deleted at sign-out.
-    remove: (draftId, key) =>
+    removeFile: (draftId, key) =>
       fileSystem.remove(getPath(draftId, key)).catch(() => {}),
-    removeAll: draftId =>
+    removeDirectory: draftId =>
       fileSystem.remove(getDirectory(draftId)).catch(() => {}),
   };
 };

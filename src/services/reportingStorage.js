@@ -1,8 +1,8 @@
 import {createSerialQueue} from '../utils/createSerialQueue';
-import {estimateByteCount} from '../utils/text';
+import {exceedsByteCount} from '../utils/text';
 
-// Android's SQLite writes a row over 2 MB but cannot read it back, and base64 adds a third.
-const MAX_VALUE_BYTES = 1400 * 1024;
+// On Android, AsyncStorage writes a row of any size but reads it through a 2 MB CursorWindow. Base64 adds a third.
+export const MAX_VALUE_BYTES = 1500 * 1024;
 
 /**
  * Wraps the `storage` of one persisted value. It calls `onWrite(hasFailed)` after each write,
@@ -18,7 +18,7 @@ export const createReportingStorage = (storage, onWrite) => {
     if (value === null) {
       return;
     }
-    if (estimateByteCount(value) > MAX_VALUE_BYTES) {
+    if (exceedsByteCount(value, MAX_VALUE_BYTES)) {
       onWrite(true);
       return;
     }

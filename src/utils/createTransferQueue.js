@@ -12,7 +12,7 @@ export const createTransferQueue = () => {
     getResult: key => transfers.get(key)?.result,
 
     /** Queues `task(signal)`. It is also called after a cancellation, with an aborted signal. */
-    add: (key, task) => {
+    addTransfer: (key, task) => {
       const controller = new AbortController();
       const result = enqueue(() => task(controller.signal)).finally(() => {
         if (!controller.signal.aborted) {
@@ -23,7 +23,7 @@ export const createTransferQueue = () => {
       return result;
     },
 
-    cancel: key => {
+    cancelTransfer: key => {
       transfers.get(key)?.controller.abort();
       transfers.delete(key);
     },

@@ -1,5 +1,6 @@
 import {MAX_TITLE_LENGTH} from '../config/limits';
 import {isCalendarDate} from './formatters';
+import {concatUnique} from './paging';
 import {countCodePoints, isBlank, normalizeText} from './text';
 
 // A separator must group exactly three digits, because `1,5` is a decimal in other locales.
@@ -16,6 +17,15 @@ export const parseNumber = text => {
   const digits = integer.replace(/[, ]/g, '').replace(/^0+/, '') || '0';
   return `${sign === '-' ? '-' : ''}${digits}${fraction ? `.${fraction}` : ''}`;
 };
+
+/**
+ * Adds the thousands separators that `parseNumber` reads, in any locale.
+ * Only a plain decimal of up to 30 integer digits changes.
+ */
+export const groupDigits = text =>
+  text.replace(/^-?[1-9]\d{0,29}(?=(\.\d+)?$)/, integer =>
+    integer.replace(/\B(?=(\d{3})+$)/g, ','),
+  );
 
 // Each parser returns the value to send, or null when the value does not fit the field.
 const PARSERS = new Map([
@@ -37,7 +47,8 @@ export const parseFieldValue = (field, value = '') =>
 /** Names a field by its index, because its key is the server's and may be `title` or contain dots. */
 export const getFieldName = index => `field${index}`;
 
-const findTitleProblem = title => {
+/** Returns `required`, `tooLong` or null. */
+export const findTitleProblem = title => {
   const length = countCodePoints(normalizeText(title));
   if (length === 0) {
     return 'required';
@@ -55,6 +66,16 @@ const findFieldProblem = (field, value) => {
   }
   return parsedValue === '' && field.required ? 'required' : null;
 };
+
+/** `members` without the drafter and without duplicates. */
+export const sanitizeLine = (members, drafterId) =>
+  concatUnique(members ?? []).filter(({id}) => id !== drafterId);
+
+/** Whether `line` has parallel steps or roles, which the `approverIds` of a request cannot express. */
+export const hasDesktopOnlySteps = line =>
+  line.some(
+    (step, index) => step.roleLabel || step.order === line[index - 1]?.order,
+  );
 
 const findLineProblem = (approvers, drafterId) => {
   const ids = new Set(approvers.map(({id}) => id));

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import {PROPERTY_OPTIONS} from '../../tests/support/propertyOptions';
-import {parseNumber, toRequestContent, validateDraft} from './draftRules';
+import {
+  findTitleProblem,
+  groupDigits,
+  parseNumber,
+  toRequestContent,
+  validateDraft,
+} from './draftRules';
 
 const CONTEXT = {drafterId: 'me', maxAttachmentCount: 2};
 const AMOUNT = {key: 'amount', type: 'number', required: true, options: []};
@@ -18,6 +24,28 @@ const createDraft = ({fields = [], ...content}) => ({
 
 const listCodes = content =>
   validateDraft(createDraft(content), CONTEXT).map(({code}) => code);
+
+describe('groupDigits', () => {
+  it.each([
+    ['460000', '460,000'],
+    ['-1250000.1234', '-1,250,000.1234'],
+    ['-100', '-100'],
+    ['0012345', '0012345'],
+    ['1250,0', '1250,0'],
+    ['', ''],
+  ])('shows %j as %j', (text, expected) => {
+    expect(groupDigits(text)).toBe(expected);
+  });
+
+  it('never changes the value that is sent', () => {
+    fc.assert(
+      fc.property(fc.stringMatching(/^-?\d{1,25}(\.\d{1,6})?$/), text => {
+        expect(parseNumber(groupDigits(text))).toBe(parseNumber(text));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
 
 describe('parseNumber', () => {
   it.each([
@@ -149,4 +177,13 @@ describe('toRequestContent', () => {
 
     expect(toRequestContent(draft, []).bodyText).toBe('  1. a < b\n  2. c');
   });
+});
+
+it.each([
+  ['only invisible characters', ' \u3164\u200b', 'required'],
+  ['200 emoji', '🎉'.repeat(200), null],
+  ['200 decomposed syllables', '한'.normalize('NFD').repeat(200), null],
+  ['201 letters', 'a'.repeat(201), 'tooLong'],
+])('checks a title of %s', (_, title, expected) => {
+  expect(findTitleProblem(title)).toBe(expected);
 });

@@ -1,6 +1,4 @@
-import {MAX_TITLE_LENGTH} from '../config/limits';
 import {addCalendarDays} from './formatters';
-import {countCodePoints, normalizeText} from './text';
 import {
   formatWithOffset,
   parseWallTime,
@@ -12,7 +10,8 @@ import {
 // The form edits a period, `{allDay, start, end}`, whose start and end are wall times.
 // An all-day period includes its end date, and keeps its times for when All day is turned off.
 
-const HOUR_MS = 60 * 60 * 1000;
+const MINUTE_MS = 60 * 1000;
+const HOUR_MS = 60 * MINUTE_MS;
 const DEFAULT_START_TIME = '09:00';
 const DEFAULT_END_TIME = '10:00';
 const LAST_HOUR = 23;
@@ -69,6 +68,16 @@ export const toPeriod = (formatters, event) => {
   };
 };
 
+/** A period that ends at midnight has no time on its end date, so turning `allDay` on leaves that date out. */
+export const setAllDay = ({start, end}, allDay) => ({
+  allDay,
+  start,
+  end:
+    allDay && end.time === '00:00' && end.date > start.date
+      ? addDuration(end, -MINUTE_MS)
+      : end,
+});
+
 /** Moves the end along with the start. An end before the start stays, so that a new start can correct it. */
 export const moveStart = (period, start) => {
   const durationMs = parseWallTime(period.end) - parseWallTime(period.start);
@@ -107,11 +116,9 @@ export const toEventTimes = (formatters, {allDay, start, end}, storedEvent) => {
 export const isEndBeforeStart = ({allDay, start, end}) =>
   allDay ? end <= start : Date.parse(end) < Date.parse(start);
 
-/** Returns `required`, `tooLong` or null. */
-export const findEventTitleProblem = title => {
-  const length = countCodePoints(normalizeText(title));
-  if (length === 0) {
-    return 'required';
-  }
-  return length > MAX_TITLE_LENGTH ? 'tooLong' : null;
-};
+/** Whether `event` holds the `content` of a request. The server may write an instant with another offset. */
+export const hasEventContent = (event, content) =>
+  ['title', 'scope', 'allDay'].every(key => event[key] === content[key]) &&
+  ['start', 'end'].every(
+    key => Date.parse(event[key]) === Date.parse(content[key]),
+  );

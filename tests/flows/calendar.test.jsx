@@ -67,6 +67,16 @@ describe('the month view', () => {
     expect(await screen.findByText('Budget review')).toBeOnTheScreen();
   });
 
+  it('marks the month as out of date after a failed refresh', async () => {
+    await openCalendar(app, {events: [BUDGET_REVIEW]});
+    await screen.findByText('Budget review');
+    app.server.addFault({route: 'GET /calendar', status: 500});
+
+    await app.leaveAndReturn();
+
+    expect(await screen.findByText(/^Couldn’t refresh/)).toBeOnTheScreen();
+  });
+
   it('lists an event of an unknown scope', async () => {
     app.server.addFault({
       route: 'GET /calendar',

@@ -22,6 +22,11 @@ const openEvent = async event => {
   await tapLabel(new RegExp(`^${event.title},`));
 };
 
+const turnOnAllDay = () =>
+  act(async () =>
+    fireEvent(screen.getByLabelText('All day'), 'valueChange', true),
+  );
+
 const waitForFormToClose = () =>
   waitFor(() => expect(screen.queryAllByLabelText('Title').length).toBe(0));
 
@@ -60,9 +65,7 @@ describe('a new event', () => {
     'keeps the picked all-day dates in %s',
     async timeZone => {
       await startNewEvent('Fair', {timeZone});
-      await act(async () =>
-        fireEvent(screen.getByLabelText('All day'), 'valueChange', true),
-      );
+      await turnOnAllDay();
       await pickValue('Start date', '2027-01-30');
       await pickValue('End date', '2027-02-01');
 
@@ -128,15 +131,57 @@ describe('a new event', () => {
     expect(screen.getByDisplayValue('Interview')).toBeOnTheScreen();
   });
 
-  it('is stored once when a save is repeated after a lost response', async () => {
+  it('lasts one day when All day is turned on for an hour that ends at midnight', async () => {
+    await startNewEvent('Fair', {now: '2027-01-15T22:20:00+09:00'});
+    await turnOnAllDay();
+
+    await saveEvent();
+
+    expect(app.server.listCalendarEvents()).toMatchObject([
+      {start: '2027-01-15', end: '2027-01-16'},
+    ]);
+  });
+});
+
+describe('a new event whose response was lost', () => {
+  beforeEach(async () => {
     await startNewEvent('Interview');
     app.server.addFault({route: 'POST /calendar', dropResponse: true});
     await tapLabel('Save');
     await screen.findByText('Server unreachable');
+  });
 
+  it('is stored once when the save is repeated', async () => {
     await saveEvent();
 
     expect(app.server.listCalendarEvents()).toHaveLength(1);
+  });
+
+  it('is stored once, with an edit made before the next save', async () => {
+    await typeInto('Title', 'Second interview');
+
+    await saveEvent();
+
+    expect(app.server.listCalendarEvents()).toMatchObject([
+      {title: 'Second interview'},
+    ]);
+  });
+
+  it('is stored once when the first save of the edit fails', async () => {
+    await typeInto('Title', 'Second interview');
+    app.server.addFault({
+      route: 'PUT /calendar',
+      status: 500,
+      code: 'server_error',
+    });
+    await tapLabel('Save');
+    await screen.findByText('The server has a problem');
+
+    await saveEvent();
+
+    expect(app.server.listCalendarEvents()).toMatchObject([
+      {title: 'Second interview'},
+    ]);
   });
 });
 

@@ -125,6 +125,18 @@ describe('the organization chart', () => {
     expect(await screen.findByText('Vice president')).toBeOnTheScreen();
   });
 
+  it.each(['GET /departments', 'GET /members'])(
+    'marks the chart as out of date after a failed refresh of %s',
+    async route => {
+      await openLoadedContacts();
+      app.server.addFault({route, status: 500});
+
+      await app.leaveAndReturn();
+
+      expect(await screen.findByText(/^Couldn’t refresh/)).toBeOnTheScreen();
+    },
+  );
+
   it('says that a department has no members', async () => {
     rewriteDepartments([{id: 'audit', name: 'Audit'}]);
     await openContacts();

@@ -196,10 +196,39 @@ it('re-drafts a rejected document under the comment of its approver', async () =
 
   expect(await screen.findByText('Rejected by Taemin Oh')).toBeOnTheScreen();
   expect(screen.getByText(/^The receipt does not match/)).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('460000')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('460,000')).toBeOnTheScreen();
   expect(screen.getByDisplayValue(/^We printed 1,000/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^2\. Jiwoo Kim/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Remove .*\.pdf$/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['parallel steps', {order: 1}],
+  ['a desktop-only step', {roleLabel: 'Agreement'}],
+])('says that a re-draft simplifies a line with %s', async (_, changes) => {
+  const title = 'Reprint of the admissions brochure';
+  const {line} = listDocumentsOf(app.server, 'seoyeon.lee').find(
+    document => document.title.en === title,
+  );
+  Object.assign(line[1], changes);
+  await openOwnDocument(title);
+
+  await tap('Re-draft');
+
+  expect(
+    await screen.findByText('The approval line has changed'),
+  ).toBeOnTheScreen();
+});
+
+it('marks the forms as out of date after a failed refresh', async () => {
+  await app.launchSignedIn(DRAFTER_ID);
+  await tap('New draft');
+  await screen.findByText('Leave request');
+  app.server.addFault({route: 'GET /templates', status: 500});
+
+  await app.leaveAndReturn();
+
+  expect(await screen.findByText(/^Couldn’t refresh/)).toBeOnTheScreen();
 });
 
 describe('a keystroke in a form of 60 fields and 20 steps', () => {

@@ -130,6 +130,17 @@ it('reports a failed write until Retry has stored the draft', async () => {
   expect(screen.getByDisplayValue('Busan')).toBeOnTheScreen();
 });
 
+it('says that a draft is too long to keep, until it is shortened', async () => {
+  await writeTrip();
+  await typeInto('Body', '가'.repeat(500000));
+  await screen.findByText('Too long to keep on this phone');
+
+  await typeInto('Body', 'Short');
+
+  await waitForTextToLeave('Too long to keep on this phone');
+  expect(screen.queryByText('Couldn’t save on this phone')).toBeNull();
+});
+
 it('leaves the list when it is discarded', async () => {
   await writeTrip();
 

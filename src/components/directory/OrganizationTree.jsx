@@ -11,6 +11,7 @@ import {SPACING} from '../../theme/tokens';
 import ErrorState from '../ErrorState';
 import GroupedRow from '../GroupedRow';
 import PullToRefresh from '../PullToRefresh';
+import RefreshFailure from '../RefreshFailure';
 import Skeleton from '../Skeleton';
 import StatePanel from '../StatePanel';
 import DepartmentRow from './DepartmentRow';
@@ -32,7 +33,9 @@ const OrganizationTree = ({header, renderMember}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {data, error, isFetching, refetch} = useListDepartmentsQuery();
-  const {rows, expandedIds, setExpanded} = useOrganizationRows(data);
+  const {rows, expandedIds, setExpanded, memberRefreshError} =
+    useOrganizationRows(data);
+  const settledError = isFetching ? undefined : error;
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -76,8 +79,8 @@ const OrganizationTree = ({header, renderMember}) => {
         />
       );
     }
-    return error && !isFetching ? (
-      <ErrorState error={error} onRetry={refetch} />
+    return settledError ? (
+      <ErrorState error={settledError} onRetry={refetch} />
     ) : (
       <Skeleton />
     );
@@ -88,6 +91,10 @@ const OrganizationTree = ({header, renderMember}) => {
       {expandedIds.map(id => (
         <MemberListSubscription key={id} departmentId={id} />
       ))}
+      <RefreshFailure
+        error={data && (settledError ?? memberRefreshError)}
+        onRetry={refreshTree}
+      />
       <FlatList
         ref={listRef}
         data={rows}

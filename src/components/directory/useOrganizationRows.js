@@ -55,6 +55,13 @@ export const useOrganizationRows = departments => {
     shallowEqual,
   );
 
+  const memberRefreshError = useSelector(
+    state =>
+      expandedIds
+        .map(id => departmentMemberList.endpoint.select(id)(state))
+        .find(({data, isError}) => data && isError)?.error,
+  );
+
   const rows = useMemo(() => {
     const listsById = new Map(
       expandedIds.map((id, index) => [id, memberLists[index]]),
@@ -75,5 +82,5 @@ export const useOrganizationRows = departments => {
     [],
   );
 
-  return {rows, expandedIds, setExpanded};
+  return {rows, expandedIds, setExpanded, memberRefreshError};
 };

@@ -32,7 +32,7 @@ const ProposalCard = ({draftId, confidence}) => {
     state => findDraftProblems(state, draft).length > 0,
   );
   const {template, title, fieldValues, approvers} = draft;
-  const isDoubtful =
+  const needsReview =
     confidence < MIN_CONFIDENCE ||
     draft.droppedValues.length > 0 ||
     Boolean(draft.conflict);
@@ -70,7 +70,7 @@ const ProposalCard = ({draftId, confidence}) => {
       <Divider />
       <FieldTable rows={[createRow('line', t('draft.line.title'), lineText)]} />
       <ErrorNotice error={send.error} />
-      {isIncomplete || isDoubtful ? (
+      {isIncomplete || needsReview ? (
         <>
           <Notice
             tone="warning"
@@ -101,7 +101,7 @@ const ProposalCard = ({draftId, confidence}) => {
               label={t('draft.assistant.confirm')}
               isLoading={send.isRunning}
               isDisabled={!isOnline && !send.error}
-              onPress={() => send.start('submit')}
+              onPress={() => send.startSend('submit')}
             />
           </ButtonRow>
         </>

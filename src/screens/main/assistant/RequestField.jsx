@@ -9,7 +9,7 @@ const RequestField = ({value, icon, isDisabled, onSend, ...inputProps}) => {
   const {t} = useTranslation();
   const requestText = normalizeText(value);
   const canSend = requestText !== '' && !isDisabled;
-  const send = () => {
+  const sendRequest = () => {
     if (canSend) {
       Keyboard.dismiss();
       onSend(requestText);
@@ -21,7 +21,7 @@ const RequestField = ({value, icon, isDisabled, onSend, ...inputProps}) => {
       isLabelHidden
       value={value}
       returnKeyType="send"
-      onSubmitEditing={send}
+      onSubmitEditing={sendRequest}
       trailing={
         <IconButton
           icon={icon}
@@ -29,7 +29,7 @@ const RequestField = ({value, icon, isDisabled, onSend, ...inputProps}) => {
           color="text"
           label={t('draft.assistant.send')}
           isDisabled={!canSend}
-          onPress={send}
+          onPress={sendRequest}
         />
       }
       {...inputProps}

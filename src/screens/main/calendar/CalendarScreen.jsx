@@ -62,10 +62,12 @@ const CalendarScreen = ({navigation, route}) => {
   const dayList = {
     list: query.currentData,
     items: eventsByDate.get(selectedDate),
+    error: query.isFetching ? undefined : query.error,
+    retry: query.refetch,
     restart: query.refetch,
     hasNextPage: false,
   };
-  const hasFailed = query.isError && !query.isFetching && !query.currentData;
+  const hasFailed = dayList.error && !dayList.list;
 
   const renderMonthCard = content => (
     <MonthCard

@@ -15,7 +15,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollContent from '../../../components/ScrollContent';
 import {MAX_TITLE_LENGTH} from '../../../config/limits';
 import {selectIsOnline} from '../../../redux/connectionSlice';
-import {findEventTitleProblem} from '../../../utils/eventRules';
+import {findTitleProblem} from '../../../utils/draftRules';
 import PeriodFields from './PeriodFields';
 import ScopeField from './ScopeField';
 import {useEventForm} from './useEventForm';
@@ -31,7 +31,7 @@ const EventForm = ({event, date, scope}) => {
   const isBusy = saveTask.isRunning || isFinished;
 
   const validateTitle = title => {
-    const problem = findEventTitleProblem(title);
+    const problem = findTitleProblem(title);
     return problem
       ? t(`calendar.form.titleProblems.${problem}`, {limit: MAX_TITLE_LENGTH})
       : true;
@@ -112,8 +112,8 @@ const EventForm = ({event, date, scope}) => {
           title={t('calendar.discard.title')}
           message={t('calendar.discard.message')}
           confirmLabel={t('calendar.discard.action')}
-          onConfirm={discardRequest.confirm}
-          onClose={discardRequest.cancel}
+          onConfirm={discardRequest.onConfirm}
+          onClose={discardRequest.onCancel}
         />
       )}
     </Screen>

@@ -6,6 +6,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {
   isEndBeforeStart,
   moveStart,
+  setAllDay,
   toEventTimes,
 } from '../../../utils/eventRules';
 import WallTimeFields from './WallTimeFields';
@@ -14,21 +15,25 @@ import WallTimeFields from './WallTimeFields';
 const PeriodFields = ({control, storedEvent}) => {
   const {t} = useTranslation();
   const formatters = useFormatters();
-  const validate = value =>
+  const validatePeriod = value =>
     isEndBeforeStart(toEventTimes(formatters, value, storedEvent))
       ? t('calendar.form.endBeforeStart')
       : true;
   const {
     field: {value: period, onChange},
     fieldState,
-  } = useController({control, name: 'period', rules: {validate}});
+  } = useController({
+    control,
+    name: 'period',
+    rules: {validate: validatePeriod},
+  });
 
   return (
     <Card>
       <SwitchRow
         title={t('calendar.allDay')}
         value={period.allDay}
-        onChange={allDay => onChange({...period, allDay})}
+        onChange={allDay => onChange(setAllDay(period, allDay))}
       />
       <WallTimeFields
         dateLabel={t('calendar.form.startDate')}

@@ -3,12 +3,12 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {deleteEvent, saveEvent} from '../../../api/calendarApi';
+import {createEvent, deleteEvent, updateEvent} from '../../../api/calendarApi';
 import {ROUTES} from '../../../config/routes';
 import {useAsyncTask} from '../../../hooks/useAsyncTask';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -17,9 +17,11 @@ import {useToast} from '../../../hooks/useToast';
 import {
   createDefaultPeriod,
   findDateOfEvent,
+  hasEventContent,
   toEventTimes,
   toPeriod,
 } from '../../../utils/eventRules';
+import {createRandomId} from '../../../utils/random';
 import {normalizeText} from '../../../utils/text';
 
 /**
@@ -32,8 +34,10 @@ export const useEventForm = ({event, date, scope}) => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const formatters = useFormatters();
-  const {clock} = usePlatform();
+  const {clock, crypto} = usePlatform();
   const {showSuccess} = useToast();
+  const [writeId] = useState(() => createRandomId(crypto));
+  const eventIdRef = useRef(event?.id);
   const [blockedAction, setBlockedAction] = useState(null);
   // The Calendar tab's params, once the server has confirmed a write.
   const [exitParams, setExitParams] = useState(null);
@@ -64,15 +68,24 @@ export const useEventForm = ({event, date, scope}) => {
     }
   }, [exitParams, isFocused, navigation]);
 
+  const saveEvent = async content => {
+    if (!eventIdRef.current) {
+      const createdEvent = await dispatch(createEvent(writeId, content));
+      eventIdRef.current = createdEvent.id;
+      if (hasEventContent(createdEvent, content)) {
+        return createdEvent;
+      }
+    }
+    return dispatch(updateEvent(eventIdRef.current, content));
+  };
+
   const saveValues = async values => {
     Keyboard.dismiss();
-    const savedEvent = await dispatch(
-      saveEvent(event?.id, {
-        title: normalizeText(values.title),
-        scope: values.scope,
-        ...toEventTimes(formatters, values.period, event),
-      }),
-    );
+    const savedEvent = await saveEvent({
+      title: normalizeText(values.title),
+      scope: values.scope,
+      ...toEventTimes(formatters, values.period, event),
+    });
     showSuccess(t('calendar.form.saved'));
     setExitParams({
       reveal: {
@@ -92,8 +105,8 @@ export const useEventForm = ({event, date, scope}) => {
       setExitParams({});
     },
     discardRequest: blockedAction && {
-      confirm: () => navigation.dispatch(blockedAction),
-      cancel: () => setBlockedAction(null),
+      onConfirm: () => navigation.dispatch(blockedAction),
+      onCancel: () => setBlockedAction(null),
     },
   };
 };

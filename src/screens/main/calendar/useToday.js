@@ -11,12 +11,12 @@ export const useToday = () => {
   const {clock} = usePlatform();
   const formatters = useFormatters();
   const isAppActive = useSelector(selectIsAppActive);
-  const [timerCount, countTimer] = useReducer(count => count + 1, 0);
+  const [timerCount, incrementTimerCount] = useReducer(count => count + 1, 0);
   const today = formatters.toCalendarDate(clock.now());
 
   useEffect(() => {
     const midnight = getDayStart(formatters, addCalendarDays(today, 1));
-    return clock.startTimer(countTimer, midnight - clock.now());
+    return clock.startTimer(incrementTimerCount, midnight - clock.now());
   }, [clock, formatters, today, isAppActive, timerCount]);
 
   return today;

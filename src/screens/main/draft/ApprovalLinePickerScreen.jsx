@@ -11,13 +11,9 @@ import SearchField from '../../../components/SearchField';
 import {ROUTES} from '../../../config/routes';
 import {selectMemberId} from '../../../redux/sessionSlice';
 import {SPACING} from '../../../theme/tokens';
+import {sanitizeLine} from '../../../utils/draftRules';
 import CandidateRow from './picker/CandidateRow';
-import {
-  isSameLine,
-  listSuggestions,
-  sanitizeLine,
-  toggleApprover,
-} from './picker/lineRules';
+import {isSameLine, listSuggestions, toggleApprover} from './picker/lineRules';
 import PickedLineBar from './picker/PickedLineBar';
 import SuggestedLines from './picker/SuggestedLines';
 

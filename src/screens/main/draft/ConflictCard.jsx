@@ -7,7 +7,7 @@ import Notice from '../../../components/Notice';
 import {ROUTES} from '../../../config/routes';
 import {resolveConflict} from '../../../redux/draftThunks';
 
-/** Says why the server refused a draft's edits, and offers the ways on. */
+/** Says why the server refused a draft's edits, and offers the actions that resolve the conflict. */
 const ConflictCard = ({draftId, conflict: {code, documentId}}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();

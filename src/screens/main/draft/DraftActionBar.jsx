@@ -3,17 +3,22 @@ import {useSelector} from 'react-redux';
 import BottomBar from '../../../components/BottomBar';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
+import Notice from '../../../components/Notice';
 import {selectIsOnline} from '../../../redux/connectionSlice';
-import {selectHasDraftWriteFailed} from '../../../redux/draftActivitySlice';
+import {
+  selectHasDraftWriteFailed,
+  selectIsDraftOversized,
+} from '../../../redux/draftActivitySlice';
 import RetryNotice from './RetryNotice';
 import {useDraftErrorText} from './useDraftErrorText';
 import WriteFailureNotice from './WriteFailureNotice';
 
-/** Save and Submit, under the last failure. `blocker` is a key of `draft.hints`. `unplacedMessages` are the server's errors for no input. */
+/** Save and Submit, under the last failure. `blocker` is a key of `draft.hints`. `unmatchedMessages` are the server's errors for no input. */
 const DraftActionBar = ({
+  draftId,
   send: {action, isRunning, error},
   blocker,
-  unplacedMessages,
+  unmatchedMessages,
   onSave,
   onSubmit,
   onRetry,
@@ -22,7 +27,11 @@ const DraftActionBar = ({
   const describeError = useDraftErrorText();
   const isOnline = useSelector(selectIsOnline);
   const hasWriteFailed = useSelector(selectHasDraftWriteFailed);
-  const offlineHintKey = hasWriteFailed ? 'offlineUnstored' : 'offline';
+  const isOversized = useSelector(state =>
+    selectIsDraftOversized(state, draftId),
+  );
+  const offlineHintKey =
+    hasWriteFailed || isOversized ? 'offlineUnstored' : 'offline';
   const hintKey = blocker || (!isOnline && offlineHintKey);
 
   const getButtonState = buttonAction => ({
@@ -35,10 +44,18 @@ const DraftActionBar = ({
   return (
     <BottomBar hint={hintKey && t(`draft.hints.${hintKey}`)}>
       <WriteFailureNotice />
+      {isOversized && (
+        <Notice
+          tone="danger"
+          title={t('draft.oversized.title')}
+          message={t('draft.oversized.message')}
+        />
+      )}
       {error?.fieldErrors && (
-        <RetryNotice
+        <Notice
+          tone="danger"
           title={describeError(error).title}
-          message={unplacedMessages.join('\n')}
+          message={unmatchedMessages.join('\n')}
         />
       )}
       {error && !error.fieldErrors && (

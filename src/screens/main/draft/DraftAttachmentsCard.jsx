@@ -42,6 +42,7 @@ const DraftAttachmentsCard = ({ref, form, draftId, isSending}) => {
     setRefusals(await dispatch(pickAttachments(draftId, source)));
   });
 
+  // The attachments are not a form value, so no edit revalidates them.
   useEffect(
     () => () => clearErrors('attachments'),
     [attachments.length, clearErrors],

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useDeferredValue, useEffect, useEffectEvent, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import ScrollContent from '../../../components/ScrollContent';
 import {SPACING} from '../../../theme/tokens';
@@ -14,12 +14,20 @@ import {useDraftSelector} from './useDraftSelector';
 import {useDraftSend} from './useDraftSend';
 import {useErrorScroll} from './useErrorScroll';
 
+// With the title, these fill the tallest phone.
+const INITIAL_FIELD_COUNT = 8;
+
 const DraftForm = ({draftId, isTemplateRemoved}) => {
   const {form, fields} = useDraftForm(draftId);
   const send = useDraftSend(draftId);
   const conflict = useDraftSelector(draftId, draft => draft.conflict);
+  // A long form first renders only the fields that fit on the screen.
+  const isFullyRendered = useDeferredValue(
+    true,
+    fields.length <= INITIAL_FIELD_COUNT,
+  );
   const {scrollRef, contentRef, createAnchorRef, scrollToFirst} =
-    useErrorScroll();
+    useErrorScroll(isFullyRendered);
   const [isConfirming, setIsConfirming] = useState(false);
   const blocker =
     (isTemplateRemoved && 'templateRemoved') ||
@@ -31,17 +39,19 @@ const DraftForm = ({draftId, isTemplateRemoved}) => {
   const showSendResult = useEffectEvent(() => {
     const inputErrors = serverErrors.filter(({name}) => name);
     inputErrors.forEach(({name, message}) => form.setError(name, {message}));
-    scrollToFirst(conflict ? ['notices'] : inputErrors.map(({name}) => name));
+    if (conflict || inputErrors.length > 0) {
+      scrollToFirst(conflict ? ['notices'] : inputErrors.map(({name}) => name));
+    }
   });
   useEffect(() => showSendResult(), [send.error, conflict]);
 
-  const validateThen = onValid => {
+  const validateForm = onValid => {
     Keyboard.dismiss();
     form.handleSubmit(onValid, errors => scrollToFirst(Object.keys(errors)))();
   };
 
-  // Inputs are frozen during a request, while uploads can still be cancelled.
-  const inputStyle = send.isRunning && styles.frozen;
+  // Inputs are disabled during a request, while uploads can still be cancelled.
+  const inputStyle = send.isRunning && styles.disabled;
   return (
     <>
       <ScrollContent ref={scrollRef}>
@@ -54,14 +64,18 @@ const DraftForm = ({draftId, isTemplateRemoved}) => {
           <View style={[styles.column, inputStyle]}>
             <DraftFieldsCard
               control={form.control}
-              fields={fields}
+              fields={
+                isFullyRendered ? fields : fields.slice(0, INITIAL_FIELD_COUNT)
+              }
               createAnchorRef={createAnchorRef}
             />
-            <ApprovalLineCard
-              ref={createAnchorRef('approvers')}
-              control={form.control}
-              draftId={draftId}
-            />
+            {isFullyRendered && (
+              <ApprovalLineCard
+                ref={createAnchorRef('approvers')}
+                control={form.control}
+                draftId={draftId}
+              />
+            )}
           </View>
           <DraftAttachmentsCard
             ref={createAnchorRef('attachments')}
@@ -72,20 +86,21 @@ const DraftForm = ({draftId, isTemplateRemoved}) => {
         </View>
       </ScrollContent>
       <DraftActionBar
+        draftId={draftId}
         send={send}
         blocker={conflict ? 'conflict' : blocker}
-        unplacedMessages={serverErrors
+        unmatchedMessages={serverErrors
           .filter(({name}) => !name)
           .map(({message}) => message)}
-        onSave={() => validateThen(() => send.start('save'))}
-        onSubmit={() => validateThen(() => setIsConfirming(true))}
-        onRetry={() => validateThen(() => send.start(send.action))}
+        onSave={() => validateForm(() => send.startSend('save'))}
+        onSubmit={() => validateForm(() => setIsConfirming(true))}
+        onRetry={() => validateForm(() => send.startSend(send.action))}
       />
       {isConfirming && (
         <SubmitSheet
           values={form.getValues()}
           onConfirm={() => {
-            send.start('submit');
+            send.startSend('submit');
           }}
           onClose={() => setIsConfirming(false)}
         />
@@ -98,5 +113,5 @@ export default DraftForm;
 
 const styles = StyleSheet.create({
   column: {gap: SPACING.md},
-  frozen: {opacity: 0.6, pointerEvents: 'none'},
+  disabled: {opacity: 0.6, pointerEvents: 'none'},
 });

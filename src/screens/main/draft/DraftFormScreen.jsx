@@ -19,7 +19,7 @@ const DraftFormScreen = ({navigation, route}) => {
   const {currentData: serverTemplates, fulfilledTimeStamp} = useTemplates();
   const template = useDraftSelector(draftId, draft => draft.template);
   const revision = useDraftSelector(draftId, draft => draft.templateRevision);
-  const isKept = useDraftSelector(draftId, draft => draft.isKept);
+  const isPersistent = useDraftSelector(draftId, draft => draft.isPersistent);
   const isSending = useSelector(state => selectSend(state, draftId).isRunning);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const serverTemplate = serverTemplates?.find(({id}) => id === template.id);
@@ -31,7 +31,7 @@ const DraftFormScreen = ({navigation, route}) => {
     }
   }, [dispatch, draftId, serverTemplate, fulfilledTimeStamp]);
 
-  const discard = async () => {
+  const discardAndClose = async () => {
     await dispatch(discardDraft(draftId));
     navigation.goBack();
   };
@@ -41,7 +41,7 @@ const DraftFormScreen = ({navigation, route}) => {
       <ScreenHeader
         title={template.name}
         action={
-          isKept && (
+          isPersistent && (
             <IconButton
               icon="trash-outline"
               size={22}
@@ -65,7 +65,7 @@ const DraftFormScreen = ({navigation, route}) => {
           title={t('draft.discard.title')}
           message={t('draft.discard.message')}
           confirmLabel={t('draft.discard.confirm')}
-          onConfirm={discard}
+          onConfirm={discardAndClose}
           onClose={() => setIsDiscarding(false)}
         />
       )}

@@ -11,7 +11,17 @@ const DraftNotices = ({ref, draftId, blocker}) => {
   const conflict = useDraftSelector(draftId, draft => draft.conflict);
   const rejection = useDraftSelector(draftId, draft => draft.rejection);
   const droppedValues = useDraftSelector(draftId, draft => draft.droppedValues);
-  if (!conflict && !blocker && !rejection && droppedValues.length === 0) {
+  const isLineSimplified = useDraftSelector(
+    draftId,
+    draft => draft.isLineSimplified,
+  );
+  if (
+    !conflict &&
+    !blocker &&
+    !rejection &&
+    !isLineSimplified &&
+    droppedValues.length === 0
+  ) {
     return null;
   }
   return (
@@ -29,6 +39,13 @@ const DraftNotices = ({ref, draftId, blocker}) => {
           tone="danger"
           title={t('draft.rejectedBy', {name: rejection.approverName})}
           message={rejection.comment}
+        />
+      )}
+      {isLineSimplified && (
+        <Notice
+          tone="warning"
+          title={t('draft.simplifiedLine.title')}
+          message={t('draft.simplifiedLine.message')}
         />
       )}
       {droppedValues.length > 0 && (

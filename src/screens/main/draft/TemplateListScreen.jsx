@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import ErrorState from '../../../components/ErrorState';
 import PullToRefresh from '../../../components/PullToRefresh';
+import RefreshFailure from '../../../components/RefreshFailure';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import SectionTitle from '../../../components/SectionTitle';
@@ -44,6 +45,7 @@ const TemplateListScreen = () => {
   const isFocused = useIsFocused();
   const {bottom} = useSafeAreaInsets();
   const {templates, error, isFetching, refetch} = useTemplates();
+  const settledError = isFetching ? undefined : error;
   // Under an open form the list ignores changes, or every keystroke would render it.
   const drafts = useSelector(
     selectOwnDrafts,
@@ -82,8 +84,8 @@ const TemplateListScreen = () => {
         />
       );
     }
-    return error && !isFetching ? (
-      <ErrorState error={error} onRetry={refetch} />
+    return settledError ? (
+      <ErrorState error={settledError} onRetry={refetch} />
     ) : (
       <Skeleton />
     );
@@ -92,6 +94,7 @@ const TemplateListScreen = () => {
   return (
     <Screen>
       <ScreenHeader isModal title={t('approval.newDraft')} />
+      <RefreshFailure error={templates && settledError} onRetry={refetch} />
       <FlatList
         data={[
           ...createSection(t('draft.list.continueWriting'), draftRows),

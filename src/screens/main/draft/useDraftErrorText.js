@@ -3,7 +3,7 @@ import {useErrorText} from '../../../hooks/useErrorText';
 
 const ATTACHMENT_ERROR_CODES = ['file_missing', 'attachment_expired'];
 
-/** `useErrorText`, with the codes that only a draft meets. */
+/** `useErrorText`, with the codes that only a draft's attachments cause. */
 export const useDraftErrorText = () => {
   const {t} = useTranslation();
   const describeError = useErrorText();

@@ -7,7 +7,7 @@ import {selectAttachmentLimits} from '../../../redux/draftAttachmentThunks';
 import {findDraftProblems} from '../../../redux/draftSendThunks';
 import {editDraft} from '../../../redux/draftThunks';
 import {selectDraft} from '../../../redux/localDraftsSlice';
-import {getFieldName} from '../../../utils/draftRules';
+import {getFieldName, groupDigits} from '../../../utils/draftRules';
 import {listFieldValues} from '../../../utils/templateChanges';
 
 const NAMES_BY_REQUEST_PROPERTY = new Map([
@@ -23,7 +23,12 @@ const toFormValues = draft => ({
   urgent: draft.urgent,
   approvers: draft.approvers,
   ...Object.fromEntries(
-    listFieldValues(draft).map((value, index) => [getFieldName(index), value]),
+    listFieldValues(draft).map((value, index) => [
+      getFieldName(index),
+      draft.template.fields[index].type === 'number'
+        ? groupDigits(value)
+        : value,
+    ]),
   ),
 });
 
@@ -53,7 +58,7 @@ export const useDraftForm = draftId => {
   const [initialDraft] = useState(() => selectDraft(store.getState(), draftId));
   const {fields} = initialDraft.template;
 
-  const resolver = values => {
+  const validateValues = values => {
     const state = store.getState();
     const problems = findDraftProblems(state, {
       ...(selectDraft(state, draftId) ?? initialDraft),
@@ -71,7 +76,7 @@ export const useDraftForm = draftId => {
   };
   const form = useForm({
     defaultValues: toFormValues(initialDraft),
-    resolver,
+    resolver: validateValues,
     shouldFocusError: false,
   });
 

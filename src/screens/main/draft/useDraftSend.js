@@ -7,7 +7,7 @@ import {useToast} from '../../../hooks/useToast';
 import {selectSend} from '../../../redux/draftActivitySlice';
 import {sendDraft} from '../../../redux/draftSendThunks';
 
-/** The send state of a draft, and `start(action)`. Once the server has the draft, its document replaces the drafting screens. */
+/** The send state of a draft, and `startSend(action)`. Once the server has the draft, its document replaces the drafting screens. */
 export const useDraftSend = draftId => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -29,7 +29,7 @@ export const useDraftSend = draftId => {
     }
   }, [isFocused, documentId, navigation]);
 
-  const start = async action => {
+  const startSend = async action => {
     try {
       const {status} = await dispatch(sendDraft(draftId, action));
       showSuccess(t(status === 'draft' ? 'draft.saved' : 'draft.submitted'));
@@ -41,5 +41,5 @@ export const useDraftSend = draftId => {
     }
   };
 
-  return {...send, start};
+  return {...send, startSend};
 };

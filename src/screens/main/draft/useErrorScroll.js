@@ -1,17 +1,21 @@
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useReducedMotion} from '../../../hooks/useReducedMotion';
 import {SPACING} from '../../../theme/tokens';
 
-/** Refs for a ScrollView, its content and its inputs, and `scrollToFirst(names)` for the topmost of the named inputs. */
-export const useErrorScroll = () => {
+/**
+ * Refs for a ScrollView, its content and its inputs, and `scrollToFirst(names)` for the
+ * topmost of the named inputs. The scroll waits until `areInputsMounted`.
+ */
+export const useErrorScroll = areInputsMounted => {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const [anchors] = useState(() => new Map());
+  const [targetNames, setTargetNames] = useState(null);
   const isMotionReduced = useReducedMotion();
 
-  const scrollToFirst = names => {
+  const scrollToTopmostTarget = useEffectEvent(() => {
     let minimumY = Infinity;
-    for (const name of names) {
+    for (const name of targetNames) {
       anchors.get(name)?.measureLayout(contentRef.current, (x, y) => {
         if (y < minimumY) {
           minimumY = y;
@@ -22,7 +26,12 @@ export const useErrorScroll = () => {
         }
       });
     }
-  };
+  });
+  useEffect(() => {
+    if (targetNames && areInputsMounted) {
+      scrollToTopmostTarget();
+    }
+  }, [targetNames, areInputsMounted]);
 
   const createAnchorRef = useCallback(
     name => view => {
@@ -31,5 +40,10 @@ export const useErrorScroll = () => {
     [anchors],
   );
 
-  return {scrollRef, contentRef, createAnchorRef, scrollToFirst};
+  return {
+    scrollRef,
+    contentRef,
+    createAnchorRef,
+    scrollToFirst: setTargetNames,
+  };
 };

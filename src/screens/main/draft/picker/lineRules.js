@@ -1,11 +1,6 @@
-import {haveSameIds} from '../../../../utils/draftRules';
-import {concatUnique} from '../../../../utils/paging';
+import {haveSameIds, sanitizeLine} from '../../../../utils/draftRules';
 
 // A line is an array of members in approval order.
-
-/** `members` without the drafter and without duplicates. */
-export const sanitizeLine = (members, drafterId) =>
-  concatUnique(members ?? []).filter(({id}) => id !== drafterId);
 
 export const isSameLine = (firstLine, secondLine) =>
   haveSameIds(

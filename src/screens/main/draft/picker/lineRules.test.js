@@ -1,8 +1,8 @@
+import {sanitizeLine} from '../../../../utils/draftRules';
 import {
   isSameLine,
   listSuggestions,
   moveApprover,
-  sanitizeLine,
   toggleApprover,
 } from './lineRules';
 
