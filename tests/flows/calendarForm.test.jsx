@@ -240,6 +240,35 @@ describe('an existing event', () => {
   });
 });
 
+describe('the date dialog of Android', () => {
+  beforeEach(async () => {
+    await openCalendar(app);
+    const {DateTimePicker} = app.platform;
+    app.platform.DateTimePicker = props => <DateTimePicker {...props} />;
+    app.platform.DateTimePicker.isDialog = true;
+    await tapLabel('New event');
+    await tapLabel(/^Start date,/);
+    await screen.findByTestId('date-time-picker');
+  });
+
+  const countDialogs = () =>
+    screen.queryAllByTestId('date-time-picker', {includeHiddenElements: true})
+      .length;
+
+  it('closes under the lock', async () => {
+    await app.leaveAndReturn(301 * 1000);
+
+    expect(countDialogs()).toBe(0);
+  });
+
+  it('closes when a link opens a document', async () => {
+    await app.openLink('dojang://approval/ups');
+
+    await screen.findByLabelText('Approve');
+    expect(countDialogs()).toBe(0);
+  });
+});
+
 describe('leaving the form', () => {
   it('asks nothing without changes', async () => {
     await openEvent(BUDGET_REVIEW);

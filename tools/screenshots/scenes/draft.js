@@ -139,6 +139,19 @@ module.exports = {
     await capture('redraft');
   },
 
+  limits: async ({phone, server, capture}) => {
+    const {t} = phone;
+    for (const {line} of server.getOrganization().documents.values()) {
+      line.forEach(step => Object.assign(step, {order: 1}));
+    }
+    await openOwnDocument(phone, TEXTS[phone.language].rejected);
+    await phone.tap(t('draft.redraft'));
+    await capture('simplified-line');
+    await phone.fill(t('common.body.title'), '가나다 '.repeat(150000));
+    await phone.waitForText(t('draft.oversized.title'));
+    await capture('oversized');
+  },
+
   saved: async ({phone, capture}) => {
     await openOwnDocument(phone, TEXTS[phone.language].saved);
     await capture('saved');
