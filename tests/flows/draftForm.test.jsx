@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {
   waitForRequestCount,
   waitForTextToLeave,
@@ -132,6 +133,26 @@ describe('submission', () => {
       );
     },
   );
+
+  it('shortens a failure to its title while the keyboard is open', async () => {
+    await openProposalForm();
+    app.server.addFault({
+      route: ROUTE,
+      status: 409,
+      body: {code: 'budget_closed', message: 'The budget is closed.'},
+    });
+    await confirmSubmit();
+    await screen.findByText('The budget is closed.');
+
+    await act(async () =>
+      DeviceEventEmitter.emit('keyboardWillShow', {
+        endCoordinates: {screenY: 500},
+      }),
+    );
+
+    expect(screen.queryByText('The budget is closed.')).toBeNull();
+    expect(screen.getByLabelText('Retry')).toBeOnTheScreen();
+  });
 
   it('says that an edit after a lost response is not in the document', async () => {
     await openProposalForm();

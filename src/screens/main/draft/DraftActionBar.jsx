@@ -3,13 +3,12 @@ import {useSelector} from 'react-redux';
 import BottomBar from '../../../components/BottomBar';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
-import Notice from '../../../components/Notice';
 import {selectIsOnline} from '../../../redux/connectionSlice';
 import {
   selectHasDraftWriteFailed,
   selectIsDraftOversized,
 } from '../../../redux/draftActivitySlice';
-import RetryNotice from './RetryNotice';
+import FailureNotice from './FailureNotice';
 import {useDraftErrorText} from './useDraftErrorText';
 import WriteFailureNotice from './WriteFailureNotice';
 
@@ -45,21 +44,19 @@ const DraftActionBar = ({
     <BottomBar hint={hintKey && t(`draft.hints.${hintKey}`)}>
       <WriteFailureNotice />
       {isOversized && (
-        <Notice
-          tone="danger"
+        <FailureNotice
           title={t('draft.oversized.title')}
           message={t('draft.oversized.message')}
         />
       )}
       {error?.fieldErrors && (
-        <Notice
-          tone="danger"
+        <FailureNotice
           title={describeError(error).title}
           message={unmatchedMessages.join('\n')}
         />
       )}
       {error && !error.fieldErrors && (
-        <RetryNotice
+        <FailureNotice
           {...describeError(error)}
           onRetry={blocker ? null : onRetry}
         />
