@@ -29,9 +29,10 @@ export const isActionRefused = error =>
  * Sends `action` (approve, reject or withdraw) for `document` as the user read it, and resolves to the
  * new document. After a refusal it fetches the document again before it rejects, and the code of a 409
  * is document_changed or already_processed. The caller refreshes the boxes, once for any number of actions.
+ * `onRecorded` runs before the new document renders, so a screen that it replaces renders no more.
  */
 export const sendAction =
-  ({document, action, comment}) =>
+  ({document, action, comment, onRecorded}) =>
   async (dispatch, getState, {apiClient}) => {
     const data = {
       contentVersion: document.contentVersion ?? undefined,
@@ -48,6 +49,7 @@ export const sendAction =
       });
       dispatch(adoptCachedPendingBox());
       dispatch(applyOwnChange(newDocument));
+      onRecorded?.();
       return newDocument;
     } catch (error) {
       if (isActionRefused(error)) {

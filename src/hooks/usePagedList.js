@@ -4,6 +4,12 @@ import {useAsyncTask} from './useAsyncTask';
 
 const NO_ITEMS = [];
 
+// The start of a background refresh changes neither value, so it renders nothing.
+const selectFromResult = ({currentData, error, isFetching}) => ({
+  currentData,
+  error: isFetching ? undefined : error,
+});
+
 /**
  * Reads a list of `injectPagedQuery`, in the shape that PagedList takes.
  * `fallbackList` shows until the server answers. Other options go to RTK Query.
@@ -14,8 +20,10 @@ export const usePagedList = (
   {fallbackList, ...queryOptions} = {},
 ) => {
   const dispatch = useDispatch();
-  const {currentData, error, isFetching, refetch} =
-    pagedQuery.endpoint.useQuery(argument, queryOptions);
+  const {currentData, error, refetch} = pagedQuery.endpoint.useQuery(argument, {
+    ...queryOptions,
+    selectFromResult,
+  });
   const list = currentData ?? fallbackList;
   const nextPageTask = useAsyncTask(() =>
     dispatch(pagedQuery.loadNextPage(argument)),
@@ -23,7 +31,7 @@ export const usePagedList = (
   return {
     list,
     items: list?.items ?? NO_ITEMS,
-    error: isFetching ? undefined : error,
+    error,
     retry: refetch,
     restart: async () => {
       nextPageTask.clearError();

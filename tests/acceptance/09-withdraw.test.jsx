@@ -57,3 +57,12 @@ it('withdraws only after the PIN when the policy asks for reauthentication', asy
   expect(statusBeforePin).toBe('in_progress');
   expect(app.server.getDocument('badge').status).toBe('withdrawn');
 });
+
+it('disables Withdraw offline', async () => {
+  await openOwnDocument();
+  await screen.findByText('History');
+
+  await app.setConnected(false);
+
+  expect(screen.getByLabelText('Withdraw')).toBeDisabled();
+});

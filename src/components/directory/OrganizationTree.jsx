@@ -2,11 +2,12 @@ import {useScrollToTop} from '@react-navigation/native';
 import {memo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {
   departmentMemberList,
   useListDepartmentsQuery,
 } from '../../api/directoryApi';
+import {selectMember} from '../../redux/sessionSlice';
 import {SPACING} from '../../theme/tokens';
 import ErrorState from '../ErrorState';
 import GroupedRow from '../GroupedRow';
@@ -33,8 +34,12 @@ const OrganizationTree = ({header, renderMember}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {data, error, isFetching, refetch} = useListDepartmentsQuery();
+  const ownDepartmentId = useSelector(state => selectMember(state)?.deptId);
   const {rows, expandedIds, setExpanded, memberRefreshError} =
-    useOrganizationRows(data);
+    useOrganizationRows(data, ownDepartmentId);
+  // The member's own department starts expanded, so its members load together with the chart.
+  const subscribedIds =
+    !data && ownDepartmentId ? [ownDepartmentId] : expandedIds;
   const settledError = isFetching ? undefined : error;
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -88,7 +93,7 @@ const OrganizationTree = ({header, renderMember}) => {
 
   return (
     <>
-      {expandedIds.map(id => (
+      {subscribedIds.map(id => (
         <MemberListSubscription key={id} departmentId={id} />
       ))}
       <RefreshFailure

@@ -2,7 +2,6 @@ import {useCallback, useMemo, useState} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import {departmentMemberList} from '../../api/directoryApi';
 import {hasNextPage} from '../../api/pageLoader';
-import {selectMember} from '../../redux/sessionSlice';
 import {
   buildDepartmentTree,
   listPathIds,
@@ -30,10 +29,9 @@ const listMemberRows = ({department, depth, hasChildren}, list) => {
 
 /**
  * Flattens `departments` and the loaded members into the rows of one list. The
- * path to the signed-in member's department starts expanded.
+ * path to `ownDepartmentId` starts expanded.
  */
-export const useOrganizationRows = departments => {
-  const ownDepartmentId = useSelector(state => selectMember(state)?.deptId);
+export const useOrganizationRows = (departments, ownDepartmentId) => {
   const [toggledStates, setToggledStates] = useState(() => new Map());
   const tree = useMemo(
     () => buildDepartmentTree(departments ?? []),

@@ -38,11 +38,9 @@ const ActionSheet = ({
   const {t} = useTranslation();
   const {runVerified, onVerified} = useReauthentication();
   const [shouldOpenNext, setShouldOpenNext] = useState(false);
-  const sendTask = useAsyncTask(async (comment, opensNext) => {
-    if ((await onConfirm(comment)) && opensNext) {
-      onOpenNext();
-    }
-  });
+  const sendTask = useAsyncTask((comment, opensNext) =>
+    onConfirm(comment, opensNext ? onOpenNext : null),
+  );
 
   const confirmAction = opensNext =>
     form.handleSubmit(({comment}) => {

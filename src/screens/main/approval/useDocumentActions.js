@@ -36,8 +36,8 @@ export const useDocumentActions = (document, memberId) => {
     reportConflict('already_processed');
   }
 
-  /** Resolves to whether the server recorded the action, and rejects when it can be retried. */
-  const confirmAction = async comment => {
+  /** Sends the open action, and rejects when it can be retried. */
+  const confirmAction = async (comment, onRecorded) => {
     setIsSending(true);
     try {
       await dispatch(
@@ -45,22 +45,20 @@ export const useDocumentActions = (document, memberId) => {
           document,
           action: openAction,
           comment,
+          onRecorded,
         }),
       );
       setCompletedAction(openAction);
       setOpenAction(null);
-      dispatch(boxList.refreshAll());
-      return true;
     } catch (error) {
       if (!isActionRefused(error)) {
         throw error;
       }
       reportConflict(error.code);
-      dispatch(boxList.refreshAll());
-      return false;
     } finally {
       setIsSending(false);
     }
+    dispatch(boxList.refreshAll());
   };
 
   return {
