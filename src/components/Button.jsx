@@ -12,6 +12,7 @@ const VARIANTS = {
   dangerOutline: {container: 'outline', color: 'danger'},
   text: {container: 'plain', color: 'secondary'},
   link: {container: 'plain', color: 'info'},
+  primaryOnHeader: {container: 'light', color: 'headerStart'},
   onHeader: {container: 'plain', color: 'onHeader'},
 };
 
@@ -75,6 +76,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.card,
   },
   primary: {backgroundColor: colors.primary},
+  light: {backgroundColor: colors.onHeader},
   danger: {backgroundColor: colors.dangerButton},
   outline: {
     backgroundColor: colors.surface,

@@ -66,7 +66,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.toast,
     boxShadow: `0 6px 20px ${colors.floatingShadow}`,
   },
   text: {flex: 1},

@@ -1,8 +1,7 @@
 import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
+import {preventLineBreaks} from '../utils/text';
 import {usePlatform} from './useServices';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export const FormattersContext = createContext(null);
 
@@ -13,7 +12,11 @@ export const useFormatters = () => useContext(FormattersContext);
 export const useRecentInstantText = instant => {
   const {t} = useTranslation();
   const {clock} = usePlatform();
-  return useFormatters()
-    .formatRecentInstant(instant, clock.now(), t('common.yesterday'))
-    .replace(/ /g, NO_BREAK_SPACE);
+  return preventLineBreaks(
+    useFormatters().formatRecentInstant(
+      instant,
+      clock.now(),
+      t('common.yesterday'),
+    ),
+  );
 };

@@ -12,6 +12,7 @@ const TEXT_PAIRS = [
     text,
     'headerEnd',
   ]),
+  ...['text', 'secondary', 'info'].map(text => [text, 'toast']),
   ['onPrimary', 'primary'],
   ['onBadge', 'badge'],
   ['onBadge', 'dangerButton'],

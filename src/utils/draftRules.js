@@ -35,7 +35,7 @@ const PARSERS = new Map([
   ['select', (value, {options}) => (options.includes(value) ? value : null)],
 ]);
 
-export const isSupportedField = ({type}) => PARSERS.has(type);
+const isSupportedField = ({type}) => PARSERS.has(type);
 
 export const needsDesktop = template =>
   !template.fields.every(isSupportedField);

@@ -23,6 +23,9 @@ export const exceedsByteCount = (text, maxByteCount) =>
 /** The ASCII digits of typed or pasted text, such as "123 456" or full-width digits. */
 export const extractDigits = text => text.normalize('NFKC').replace(/\D/g, '');
 
+/** Replaces spaces with no-break spaces, so that a date wraps as a whole. */
+export const preventLineBreaks = text => text.replace(/ /g, '\u00a0');
+
 /** Joins the parts that have a value with a middle dot. */
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 

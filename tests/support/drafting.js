@@ -17,13 +17,13 @@ export const openForm = async name => {
   await screen.findByLabelText(/^(Title|제목)$/);
 };
 
-export const chooseOption = async (label, option) => {
+const chooseOption = async (label, option) => {
   await tap(new RegExp(`^${label},`));
   await tap(option, 'radio');
   await waitForSheetToClose();
 };
 
-export const chooseDate = async (label, calendarDate) => {
+const chooseDate = async (label, calendarDate) => {
   await tap(new RegExp(`^${label},`));
   await act(async () =>
     fireEvent(

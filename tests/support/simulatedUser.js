@@ -1,5 +1,6 @@
 import {TEST_PASSWORD} from '../../dev/mock-server/testAccounts';
 import {boxList} from '../../src/api/approvalsApi';
+import {baseApi} from '../../src/api/baseApi';
 import {sendAction} from '../../src/api/documentActionsApi';
 import {pickAttachments} from '../../src/redux/draftAttachmentThunks';
 import {sendDraft} from '../../src/redux/draftSendThunks';
@@ -95,8 +96,11 @@ export const createSimulatedUser = async ({server, platform}) => {
 
   const terminate = async () => {
     await runtime.services.flushState();
+    const runningQueries = dispatch(baseApi.util.getRunningQueriesThunk());
     runtime.stop();
-    await waitForTasks();
+    await Promise.all([waitForTasks(), ...runningQueries]);
+    // A query that fails after the stop starts a 60 s cache timer.
+    dispatch(baseApi.util.resetApiState());
   };
 
   const relaunch = async () => {

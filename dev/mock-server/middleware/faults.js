@@ -1,5 +1,10 @@
 const {setTimeout: sleep} = require('node:timers/promises');
 
+const FAULT_MESSAGES = {
+  ko: '모의 서버가 오류를 내도록 설정되었습니다.',
+  en: 'The mock server was told to fail.',
+};
+
 const takeFault = (faults, request) => {
   const route = `${request.method} ${request.path}`;
   const fault = faults.find(
@@ -30,7 +35,7 @@ const createFaultInjector = state => async (request, response, next) => {
       .send(
         fault.body ?? {
           code: fault.code ?? 'internal_error',
-          message: 'The mock server was told to fail.',
+          message: FAULT_MESSAGES[request.language],
         },
       );
     return;

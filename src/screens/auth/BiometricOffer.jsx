@@ -33,7 +33,7 @@ const BiometricOffer = ({biometricType, onFinished}) => {
           <Notice tone="danger" message={t('auth.biometrics.failed')} />
         )}
         <Button
-          variant="secondary"
+          variant="primaryOnHeader"
           label={t('auth.biometrics.turnOn')}
           isLoading={enableTask.isRunning}
           onPress={enableTask.run}

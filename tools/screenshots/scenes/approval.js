@@ -49,6 +49,15 @@ module.exports = {
       new RegExp(`^${phone.t('common.modules.approval')}`),
       'tab',
     );
+    server.addFault({
+      route: 'GET /approvals$',
+      count: Infinity,
+      status: 502,
+      body: 'Bad gateway',
+    });
+    await phone.leaveAndReturn();
+    await phone.waitForText(phone.t('common.refreshFailed'));
+    await capture('refresh-failed');
     await phone.setConnected(false);
     await capture('offline-box');
     await phone.tap(UPS_ROW);

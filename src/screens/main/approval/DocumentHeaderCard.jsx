@@ -13,7 +13,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {selectIsModuleEnabled} from '../../../redux/serverProfileSlice';
 import {RADIUS, SPACING} from '../../../theme/tokens';
 import {createThemedStyles} from '../../../theme/useTheme';
-import {joinParts} from '../../../utils/text';
+import {joinParts, preventLineBreaks} from '../../../utils/text';
 import ApprovalLineTable from './ApprovalLineTable';
 import {describeStatus} from './describeStatus';
 
@@ -64,7 +64,7 @@ const DocumentHeaderCard = ({document, memberId}) => {
         title={drafter.name}
         subtitle={joinParts(
           drafter.deptName,
-          formatDateTime(document.createdAt),
+          preventLineBreaks(formatDateTime(document.createdAt)),
         )}
         onPress={hasContacts ? () => setCardMember(drafter) : undefined}
       />
