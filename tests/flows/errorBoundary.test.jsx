@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {StatusBar} from 'react-native';
 import {UPS_TITLE} from '../support/approvalSteps';
 import {setUpApp} from '../support/setUpApp';
 import {tap} from '../support/user';
@@ -16,6 +17,12 @@ beforeEach(async () => {
   await app.launchSignedIn();
   await tap(new RegExp(`^${UPS_TITLE},`));
   await screen.findByText(/^This screen could not be shown/);
+});
+
+it('shows dark status bar icons on its light background', () => {
+  expect(screen.UNSAFE_getAllByType(StatusBar).at(-1).props.barStyle).toBe(
+    'dark-content',
+  );
 });
 
 it('returns to the box on Retry after a screen threw', async () => {

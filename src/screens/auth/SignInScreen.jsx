@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
-import {use, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import BottomSheet from '../../components/BottomSheet';
@@ -11,10 +11,10 @@ import ChangeServerSheet from '../../components/ChangeServerSheet';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import SheetHeader from '../../components/SheetHeader';
+import ThemedStatusBar from '../../components/ThemedStatusBar';
 import Typography from '../../components/Typography';
 import {selectProfile} from '../../redux/serverProfileSlice';
 import {RADIUS, SPACING} from '../../theme/tokens';
-import {ColorSchemeContext} from '../../theme/useTheme';
 import {formatServerAddress} from '../../utils/serverAddress';
 import OrganizationLogo from './OrganizationLogo';
 import SignInForm from './SignInForm';
@@ -23,14 +23,13 @@ const SignInScreen = () => {
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
   const profile = useSelector(selectProfile);
-  const isLight = use(ColorSchemeContext) === 'light';
   const isFocused = useIsFocused();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
   return (
     <Screen>
-      {isFocused && isLight && <StatusBar barStyle="dark-content" />}
+      {isFocused && <ThemedStatusBar />}
       <ScrollContent
         style={{marginTop: top}}
         contentContainerStyle={styles.content}>
