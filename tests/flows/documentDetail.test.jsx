@@ -40,6 +40,25 @@ describe('content', () => {
     },
   );
 
+  it('shows an unknown step state as text', async () => {
+    app.server.addFault({
+      route: 'GET /approvals/ups',
+      count: Infinity,
+      rewriteBody: document => ({
+        ...document,
+        line: [
+          {...document.line[0], state: 'delegated'},
+          ...document.line.slice(1),
+        ],
+      }),
+    });
+    await app.launchSignedIn();
+
+    await openDocument();
+
+    expect(screen.getByText('delegated')).toBeOnTheScreen();
+  });
+
   it('opens a document whose id has characters of a URL', async () => {
     app.server.submitDocument({id: '2027/문서 #1?', title: 'Odd id'});
     await app.launchSignedIn();

@@ -17,6 +17,7 @@ const STAMPS = {
   waiting: {color: 'muted', icon: 'time-outline'},
   skipped: {color: 'muted', icon: 'remove'},
 };
+const UNKNOWN_STAMP = {color: 'muted', icon: 'ellipsis-horizontal'};
 const STAMP_SIZE = 48;
 // A Korean word fits in the ring. A longer label becomes an icon.
 const MAX_LABEL_LENGTH = 4;
@@ -27,7 +28,7 @@ const Stamp = ({kind}) => {
   const {t} = useTranslation();
   const isMotionReduced = useReducedMotion();
   const [initialKind] = useState(kind);
-  const {color, icon, isCompleted} = STAMPS[kind] ?? STAMPS.waiting;
+  const {color, icon, isCompleted} = STAMPS[kind] ?? UNKNOWN_STAMP;
   const borderColor = useColors()[color];
   const label = t(`approval.steps.${kind}`, {defaultValue: ''});
   const isNew = isCompleted && kind !== initialKind && !isMotionReduced;

@@ -18,16 +18,12 @@ const StampCell = ({
   const styles = useStyles();
   const {formatMonthDay} = useFormatters();
   const date = actedAt ? formatMonthDay(actedAt) : '';
+  const stateLabel = t(`approval.steps.${kind}`, {defaultValue: ''});
   const textProps = {
     isCentered: true,
     maxFontSizeMultiplier: COMPACT_FONT_SCALE,
   };
-  const spokenParts = [
-    member.name,
-    roleLabel,
-    t(`approval.steps.${kind}`, {defaultValue: kind}),
-    date,
-  ];
+  const spokenParts = [member.name, roleLabel, stateLabel || kind, date];
   const label = spokenParts.filter(Boolean).join(', ');
   const style = [{width}, !isFirst && styles.separated];
   const content = (
@@ -54,6 +50,12 @@ const StampCell = ({
           {...textProps}>
           {member.name}
         </Typography>
+        {/* A state that has no stamp shows as the server sent it. */}
+        {!stateLabel && (
+          <Typography variant="caption" color="secondary" {...textProps}>
+            {kind}
+          </Typography>
+        )}
         <Typography variant="caption" color="muted" {...textProps}>
           {date}
         </Typography>
